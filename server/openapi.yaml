@@ -1,0 +1,1072 @@
+# Generated from openapi/*.yaml by `go generate ./...`. Do not edit.
+openapi: 3.0.3
+info:
+  title: Tongzhuo API
+  version: 1.0.0
+  description: >-
+    An operation with `x-role` answers 403 to the other role. Another user's resource is 404. String lengths count code points.
+security:
+  - bearerAuth: []
+paths:
+  /health:
+    get:
+      operationId: getHealth
+      summary: Answers while the process runs
+      security: []
+      responses:
+        '204': {description: Done}
+        default: {$ref: '#/components/responses/Failure'}
+  /info:
+    get:
+      operationId: getInfo
+      summary: Describes this server
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ServerInfo'}
+        default: {$ref: '#/components/responses/Failure'}
+  /assignments:
+    get:
+      operationId: listHomework
+      summary: Lists the student's homework
+      description: >-
+        Open work comes first, earliest due date first; then handed-in and closed work, latest first.
+      x-role: student
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/HomeworkPage'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createAssignment
+      summary: Creates a draft
+      x-role: teacher
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AssignmentInput'}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssignmentDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+  /assignments/{id}:
+    get:
+      operationId: getAssignment
+      summary: Returns an assignment with its exercises and, for a student, the current attempt
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssignmentDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+    patch:
+      operationId: updateAssignment
+      summary: Changes the given fields; after publishing, only the title and due date
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AssignmentUpdate'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssignmentDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteAssignment
+      summary: Deletes a draft
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Done}
+        default: {$ref: '#/components/responses/Failure'}
+  /assignments/{id}/publish:
+    post:
+      operationId: publishAssignment
+      summary: Publishes a draft and freezes its exercises
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssignmentDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+  /assignments/{id}/close:
+    post:
+      operationId: closeAssignment
+      summary: Stops accepting submissions
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssignmentDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes/{id}/assignments:
+    get:
+      operationId: listClassAssignments
+      summary: Lists a class's assignments with completion counts, latest due date first
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AssignmentProgressPage'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/signup:
+    post:
+      operationId: signUp
+      summary: Creates an account and a session
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SignUpRequest'}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Session'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/login:
+    post:
+      operationId: logIn
+      summary: Creates a session
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/LogInRequest'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Session'}
+        default: {$ref: '#/components/responses/Failure'}
+  /auth/logout:
+    post:
+      operationId: logOut
+      summary: Revokes the caller's session
+      responses:
+        '204': {description: Done}
+        default: {$ref: '#/components/responses/Failure'}
+  /me:
+    get:
+      operationId: getProfile
+      summary: Returns the caller's profile
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Profile'}
+        default: {$ref: '#/components/responses/Failure'}
+    patch:
+      operationId: updateProfile
+      summary: Changes the given profile fields
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ProfileUpdate'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Profile'}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes:
+    get:
+      operationId: listClasses
+      summary: Lists the classes that the caller teaches or has joined, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ClassPage'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createClass
+      summary: Creates a class with a new join code
+      x-role: teacher
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ClassInput'}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Class'}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes/join:
+    post:
+      operationId: joinClass
+      summary: Joins the class with this code; joining again changes nothing
+      x-role: student
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/JoinRequest'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Class'}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes/{id}:
+    get:
+      operationId: getClass
+      summary: Returns one class
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Class'}
+        default: {$ref: '#/components/responses/Failure'}
+    patch:
+      operationId: renameClass
+      summary: Renames a class
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ClassInput'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Class'}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes/{id}/close:
+    post:
+      operationId: closeClass
+      summary: Closes a class and its published assignments
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Class'}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes/{id}/join-code:
+    post:
+      operationId: replaceJoinCode
+      summary: Replaces the join code
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Class'}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes/{id}/membership:
+    delete:
+      operationId: leaveClass
+      summary: Leaves a class; results are kept
+      x-role: student
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Done}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes/{id}/students:
+    get:
+      operationId: listStudents
+      summary: Lists the whole roster (500 at most) by name
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Roster'}
+        default: {$ref: '#/components/responses/Failure'}
+  /classes/{id}/students/{studentId}:
+    delete:
+      operationId: removeStudent
+      summary: Removes a student from the roster
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - {name: studentId, in: path, required: true, schema: {type: string, format: uuid}}
+      responses:
+        '204': {description: Done}
+        default: {$ref: '#/components/responses/Failure'}
+  /exercises:
+    get:
+      operationId: listExercises
+      summary: Searches the caller's Library, newest first
+      x-role: teacher
+      parameters:
+        - {name: query, in: query, schema: {type: string, maxLength: 100}}
+        - {name: type, in: query, schema: {$ref: '#/components/schemas/ExerciseType'}}
+        - {name: skill, in: query, schema: {$ref: '#/components/schemas/Skill'}}
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ExercisePage'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: createExercise
+      summary: Adds an exercise to the Library
+      x-role: teacher
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ExerciseContent'}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Exercise'}
+        default: {$ref: '#/components/responses/Failure'}
+  /exercises/{id}:
+    get:
+      operationId: getExercise
+      summary: Returns one Library exercise
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Exercise'}
+        default: {$ref: '#/components/responses/Failure'}
+    put:
+      operationId: updateExercise
+      summary: Replaces a Library exercise; published copies stay as they are
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ExerciseContent'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Exercise'}
+        default: {$ref: '#/components/responses/Failure'}
+    delete:
+      operationId: deleteExercise
+      summary: Deletes a Library exercise and takes it out of drafts
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204': {description: Done}
+        default: {$ref: '#/components/responses/Failure'}
+  /exercises/{id}/duplicate:
+    post:
+      operationId: duplicateExercise
+      summary: Copies a Library exercise
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Exercise'}
+        default: {$ref: '#/components/responses/Failure'}
+  /files/{id}:
+    put:
+      operationId: uploadFile
+      summary: Stores a photo or a recording under an id that the app generates; a repeat changes nothing
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [kind, file]
+              properties:
+                kind: {$ref: '#/components/schemas/FileKind'}
+                file: {type: string, format: binary}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StoredFile'}
+        default: {$ref: '#/components/responses/Failure'}
+      tags: [raw]
+  /media/{name}:
+    get:
+      operationId: getMedia
+      summary: Serves a stored file, with Range support, to the holder of its signed path
+      security: []
+      parameters:
+        - {name: name, in: path, required: true, schema: {type: string, maxLength: 100}}
+        - {name: expires, in: query, required: true, schema: {type: integer, format: int64}}
+        - {name: signature, in: query, required: true, schema: {type: string, maxLength: 100}}
+      responses:
+        '200': {description: The file}
+        '206': {description: The requested range}
+        default: {$ref: '#/components/responses/Failure'}
+      tags: [raw]
+  /submissions:
+    post:
+      operationId: startSubmission
+      summary: Starts an attempt
+      description: >-
+        When the student already has an attempt at this assignment, that one is returned, and its `id` may differ from the request's.
+      x-role: student
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SubmissionStart'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Submission'}
+        default: {$ref: '#/components/responses/Failure'}
+  /submissions/{id}:
+    get:
+      operationId: getSubmission
+      summary: Returns a submission to its student or, once handed in, to the class's teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SubmissionDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+  /submissions/{id}/submit:
+    post:
+      operationId: submitSubmission
+      summary: Hands an attempt in; unanswered exercises score 0
+      x-role: student
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SubmitRequest'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SubmissionDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+  /submissions/{id}/retry:
+    post:
+      operationId: retryMarking
+      summary: Marks the failed answers again
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SubmissionDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+  /submissions/{id}/review:
+    put:
+      operationId: reviewSubmission
+      summary: Saves the teacher's review and returns the submission
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/Review'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/SubmissionDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+  /submissions/{id}/reopen:
+    post:
+      operationId: reopenSubmission
+      summary: Gives the student a new, empty attempt and returns it
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Submission'}
+        default: {$ref: '#/components/responses/Failure'}
+  /answers/{id}:
+    put:
+      operationId: saveAnswer
+      summary: Saves an answer
+      description: >-
+        The first answer to an objective exercise is final, and a later one gets the stored answer back. Other answers can be replaced until submit.
+      x-role: student
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AnswerInput'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Answer'}
+        default: {$ref: '#/components/responses/Failure'}
+  /assignments/{id}/submissions:
+    get:
+      operationId: listSubmissions
+      summary: Lists each student of the class (500 at most) with their current attempt
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/StudentSubmissionList'}
+        default: {$ref: '#/components/responses/Failure'}
+  /assignments/{id}/return-all:
+    post:
+      operationId: returnMarkedSubmissions
+      summary: Returns every marked submission with its automatic total
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReturnedCount'}
+        default: {$ref: '#/components/responses/Failure'}
+components:
+  securitySchemes:
+    bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
+  parameters:
+    Id: {name: id, in: path, required: true, schema: {type: string, format: uuid}}
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: {type: string, maxLength: 200}
+    Limit:
+      name: limit
+      in: query
+      description: Page size; 50 when absent.
+      schema: {type: integer, minimum: 1, maximum: 100}
+  responses:
+    Failure:
+      description: The request failed.
+      content:
+        application/json:
+          schema: {$ref: '#/components/schemas/Error'}
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: {type: string, description: Stable identifier that the app translates.}
+        message: {type: string}
+        fields: {type: array, items: {$ref: '#/components/schemas/FieldError'}}
+        retryAt: {type: string, format: date-time, description: When a rate limit or quota resets.}
+    FieldError:
+      type: object
+      required: [field, code, message]
+      properties:
+        field: {type: string, description: 'Dotted path, such as `pairs.2.right`.'}
+        code: {type: string, description: '`required`, `too_short`, `too_long`, `out_of_range`, `duplicate` or `invalid`.'}
+        message: {type: string}
+    ServerInfo:
+      type: object
+      required: [sampleAi]
+      properties:
+        sampleAi: {type: boolean, description: AI replies are development samples.}
+    AnnotatedWord:
+      type: object
+      required: [text]
+      properties:
+        text: {type: string}
+        pinyin:
+          type: array
+          description: One tone-marked entry per code point, empty where it has no reading. Absent for text that is not Chinese.
+          items: {type: string}
+    Annotations:
+      type: object
+      description: The words of each Chinese string in the enclosing object, keyed by that string.
+      additionalProperties: {type: array, items: {$ref: '#/components/schemas/AnnotatedWord'}}
+    AssignmentStatus: {type: string, enum: [draft, published, closed]}
+    AssignmentTitle: {type: string, minLength: 1, maxLength: 120}
+    ExerciseIdList:
+      type: array
+      description: Library exercises, in order.
+      maxItems: 100
+      uniqueItems: true
+      items: {type: string, format: uuid}
+    AssignmentInput:
+      type: object
+      required: [classId, title, exerciseIds, dueAt]
+      properties:
+        classId: {type: string, format: uuid}
+        title: {$ref: '#/components/schemas/AssignmentTitle'}
+        exerciseIds: {$ref: '#/components/schemas/ExerciseIdList'}
+        dueAt: {type: string, format: date-time}
+    AssignmentUpdate:
+      type: object
+      properties:
+        classId: {type: string, format: uuid}
+        title: {$ref: '#/components/schemas/AssignmentTitle'}
+        exerciseIds: {$ref: '#/components/schemas/ExerciseIdList'}
+        dueAt: {type: string, format: date-time}
+    Assignment:
+      type: object
+      required: [id, classId, className, title, dueAt, status, exerciseCount]
+      properties:
+        id: {type: string, format: uuid}
+        classId: {type: string, format: uuid}
+        className: {type: string}
+        title: {type: string}
+        dueAt: {type: string, format: date-time}
+        status: {$ref: '#/components/schemas/AssignmentStatus'}
+        exerciseCount: {type: integer}
+        mainType: {$ref: '#/components/schemas/ExerciseType'}
+        mainSkill: {$ref: '#/components/schemas/Skill'}
+    AssignmentDetail:
+      type: object
+      required: [assignment, exerciseIds, exercises, answers]
+      properties:
+        assignment: {$ref: '#/components/schemas/Assignment'}
+        exerciseIds: {$ref: '#/components/schemas/ExerciseIdList'}
+        exercises: {type: array, items: {$ref: '#/components/schemas/Exercise'}}
+        submission: {$ref: '#/components/schemas/Submission'}
+        answers: {type: array, items: {$ref: '#/components/schemas/Answer'}}
+    HomeworkItem:
+      type: object
+      required: [assignment]
+      properties:
+        assignment: {$ref: '#/components/schemas/Assignment'}
+        submission: {$ref: '#/components/schemas/Submission'}
+    HomeworkPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/HomeworkItem'}}
+        nextCursor: {type: string}
+    AssignmentProgress:
+      type: object
+      required: [assignment, studentCount, handedInCount, toReviewCount]
+      properties:
+        assignment: {$ref: '#/components/schemas/Assignment'}
+        studentCount: {type: integer}
+        handedInCount: {type: integer}
+        toReviewCount: {type: integer, description: Handed in and not yet returned.}
+        meanScore: {type: integer, x-go-type-skip-optional-pointer: false}
+    AssignmentProgressPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/AssignmentProgress'}}
+        nextCursor: {type: string}
+    Role: {type: string, enum: [student, teacher]}
+    Language: {type: string, enum: [en, zh, es, fr, de, ru, ja, ko, vi, th, id, ar]}
+    Email: {type: string, minLength: 3, maxLength: 254, description: Case and outer spaces are ignored.}
+    Password: {type: string, minLength: 8, maxLength: 72, description: 8 characters to 72 bytes.}
+    DisplayName: {type: string, minLength: 1, maxLength: 60}
+    TimeZone: {type: string, maxLength: 64, description: 'IANA name, such as `Europe/Paris`.'}
+    SignUpRequest:
+      type: object
+      required: [email, password, displayName, role, uiLanguage]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        password: {$ref: '#/components/schemas/Password'}
+        displayName: {$ref: '#/components/schemas/DisplayName'}
+        role: {$ref: '#/components/schemas/Role'}
+        uiLanguage: {$ref: '#/components/schemas/Language'}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+    LogInRequest:
+      type: object
+      required: [email, password]
+      properties:
+        email: {$ref: '#/components/schemas/Email'}
+        password: {$ref: '#/components/schemas/Password'}
+    ProfileUpdate:
+      type: object
+      properties:
+        displayName: {$ref: '#/components/schemas/DisplayName'}
+        uiLanguage: {$ref: '#/components/schemas/Language'}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+    Profile:
+      type: object
+      required: [id, email, role, displayName, uiLanguage, timeZone, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        email: {type: string}
+        role: {$ref: '#/components/schemas/Role'}
+        displayName: {type: string}
+        uiLanguage: {$ref: '#/components/schemas/Language'}
+        timeZone: {$ref: '#/components/schemas/TimeZone'}
+        level: {type: integer, minimum: 1, maximum: 6, x-go-type-skip-optional-pointer: false}
+        createdAt: {type: string, format: date-time}
+    Session:
+      type: object
+      required: [token, profile]
+      properties:
+        token: {type: string}
+        profile: {$ref: '#/components/schemas/Profile'}
+    ClassInput:
+      type: object
+      required: [name]
+      properties:
+        name: {type: string, minLength: 1, maxLength: 80}
+    JoinRequest:
+      type: object
+      required: [code]
+      properties:
+        code: {type: string, minLength: 1, maxLength: 40, description: 'Case, width, spaces and hyphens are ignored.'}
+    Class:
+      type: object
+      required: [id, name, isClosed, studentCount, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        teacherId: {type: string, format: uuid, description: Absent once the teacher has deleted the account.}
+        teacherName: {type: string}
+        name: {type: string}
+        joinCode: {type: string, description: Sent to the teacher only.}
+        isClosed: {type: boolean}
+        studentCount: {type: integer}
+        createdAt: {type: string, format: date-time}
+    ClassPage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Class'}}
+        nextCursor: {type: string}
+    RosterStudent:
+      type: object
+      required: [id, displayName, joinedAt]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+        level: {type: integer}
+        joinedAt: {type: string, format: date-time}
+    Roster:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/RosterStudent'}}
+    ExerciseType: {type: string, enum: [truefalse, choice, match, order, free, composition, dialogue, speaking]}
+    Skill: {type: string, enum: [listen, speak, read, write]}
+    SpeakingMode: {type: string, enum: [char, word, sentence, passage, free]}
+    WordOrder:
+      type: array
+      minItems: 2
+      maxItems: 20
+      items: {type: string, minLength: 1, maxLength: 20}
+    AnswerKey:
+      type: object
+      x-go-type-skip-optional-pointer: false
+      properties:
+        value: {type: boolean, description: For `truefalse`., x-go-type-skip-optional-pointer: false}
+        optionIndex: {type: integer, minimum: 0, description: For `choice`., x-go-type-skip-optional-pointer: false}
+        orders:
+          type: array
+          description: For `order`. The first entry gives the chips; each further one is another accepted order of them.
+          maxItems: 10
+          items: {$ref: '#/components/schemas/WordOrder'}
+    Pair:
+      type: object
+      required: [left, right]
+      properties:
+        left: {type: string, maxLength: 100, description: 'Tile text; with a picture, its description, which may be empty.'}
+        leftImageId: {type: string, format: uuid, description: An uploaded photo.}
+        leftImageUrl: {type: string, description: Signed path of `leftImageId`. Set by the server.}
+        leftPicture: {type: string, maxLength: 60, pattern: '^[a-z0-9-]+$', description: Name of a picture bundled with the app.}
+        right: {type: string, minLength: 1, maxLength: 100}
+    DialogueSetup:
+      type: object
+      x-go-type-skip-optional-pointer: false
+      required: [studentRole, partnerRole, goal, openingLine]
+      properties:
+        studentRole: {type: string, minLength: 1, maxLength: 100}
+        partnerRole: {type: string, minLength: 1, maxLength: 100}
+        goal: {type: string, minLength: 1, maxLength: 300}
+        openingLine: {type: string, minLength: 1, maxLength: 200, description: The partner's first turn.}
+        picture: {type: string, maxLength: 60, pattern: '^[a-z0-9-]+$', description: Name of a picture bundled with the app.}
+    ReadingOverride:
+      type: object
+      description: The teacher's reading of one character in one of the exercise's strings.
+      required: [text, index, pinyin]
+      properties:
+        text: {type: string, minLength: 1, maxLength: 2000}
+        index: {type: integer, minimum: 0, description: Code point index in `text`.}
+        pinyin: {type: string, minLength: 1, maxLength: 10, description: 'One syllable, numbered or tone-marked.'}
+    ExerciseContent:
+      type: object
+      description: Fields that do not belong to `type` are dropped.
+      required: [type, skill, prompt]
+      properties:
+        type: {$ref: '#/components/schemas/ExerciseType'}
+        skill: {$ref: '#/components/schemas/Skill'}
+        prompt:
+          type: string
+          maxLength: 1000
+          description: The instruction or question. When it is empty the app shows `promptKey`, or else the type's default instruction.
+        promptKey: {type: string, maxLength: 60, pattern: '^[A-Za-z0-9]+$', description: Names a built-in instruction that the app translates.}
+        referenceText: {type: string, maxLength: 2000, description: 'Text shown in the panel; for `speaking`, the text to say.'}
+        audioText: {type: string, maxLength: 1000, description: 'Text to listen to, hidden until Check. The device voice speaks it when there is no `promptAudioUrl`.'}
+        promptAudioId: {type: string, format: uuid, description: A recording or synthesized audio.}
+        promptAudioUrl: {type: string, description: Signed path of `promptAudioId`. Set by the server.}
+        options:
+          type: array
+          description: The 2 to 6 options of a `choice`. For an `order` whose key is withheld, its chips.
+          maxItems: 20
+          items: {type: string, minLength: 1, maxLength: 200}
+        answer: {$ref: '#/components/schemas/AnswerKey'}
+        pairs:
+          type: array
+          description: The 2 to 8 pairs of a `match`. When the key is withheld, the `right` values are rearranged.
+          maxItems: 8
+          items: {$ref: '#/components/schemas/Pair'}
+        speakingMode: {$ref: '#/components/schemas/SpeakingMode'}
+        scenario: {type: string, maxLength: 500}
+        dialogue: {$ref: '#/components/schemas/DialogueSetup'}
+        explanation: {type: string, maxLength: 1000, description: Shown after Check and in the result.}
+        hidePinyin: {type: boolean}
+        disableLookup: {type: boolean}
+        readings: {type: array, maxItems: 100, items: {$ref: '#/components/schemas/ReadingOverride'}}
+    Exercise:
+      x-go-type: PresentedExercise
+      allOf:
+        - $ref: '#/components/schemas/ExerciseContent'
+        - type: object
+          required: [id, maxScore, annotations]
+          properties:
+            id: {type: string, format: uuid}
+            ownerId: {type: string, format: uuid}
+            maxScore: {type: integer}
+            isKeyWithheld: {type: boolean, description: 'The app cannot score this exercise, as in placement.'}
+            annotations: {$ref: '#/components/schemas/Annotations'}
+    ExercisePage:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/Exercise'}}
+        nextCursor: {type: string}
+    AnswerFeedback:
+      type: object
+      x-go-type-skip-optional-pointer: false
+      description: What marking found in an open answer.
+      properties:
+        comment: {type: string}
+    FileKind: {type: string, enum: [image, audio]}
+    StoredFile:
+      type: object
+      required: [id, kind, url]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/FileKind'}
+        url: {type: string, description: 'Signed path, relative to the API address, valid for at least a day.'}
+        durationMs: {type: integer}
+    SubmissionKind: {type: string, enum: [homework, practice, placement]}
+    SubmissionState: {type: string, enum: [in_progress, submitted, marking, marked, returned, failed]}
+    AnswerState: {type: string, enum: [pending, scored, error]}
+    SubmissionStart:
+      type: object
+      required: [id, assignmentId]
+      properties:
+        id: {type: string, format: uuid}
+        assignmentId: {type: string, format: uuid}
+    SubmitRequest:
+      type: object
+      properties:
+        finishedAt: {type: string, format: date-time, description: When the device says the work was finished.}
+    Review:
+      type: object
+      properties:
+        teacherScore:
+          type: integer
+          description: Overrides `totalScore`. Required when the submission has no `totalScore`.
+          minimum: 0
+          maximum: 100
+          x-go-type-skip-optional-pointer: false
+        teacherComment: {type: string, maxLength: 2000}
+        teacherAudioId: {type: string, format: uuid, description: A recorded comment.}
+    Submission:
+      type: object
+      x-go-type-skip-optional-pointer: false
+      required: [id, kind, title, studentId, state, attemptNumber, answeredCount, isLate, startedAt]
+      properties:
+        id: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/SubmissionKind'}
+        title: {type: string, description: The assignment's title or the practice set's.}
+        assignmentId: {type: string, format: uuid}
+        studentId: {type: string, format: uuid}
+        state: {$ref: '#/components/schemas/SubmissionState'}
+        attemptNumber: {type: integer, description: Starts at 1 and grows when the teacher reopens the assignment.}
+        answeredCount: {type: integer}
+        isLate: {type: boolean}
+        startedAt: {type: string, format: date-time}
+        submittedAt: {type: string, format: date-time}
+        finishedAt: {type: string, format: date-time}
+        totalScore: {type: integer, x-go-type-skip-optional-pointer: false}
+        teacherScore: {type: integer, x-go-type-skip-optional-pointer: false}
+        teacherComment: {type: string}
+        teacherAudioUrl: {type: string}
+    SubmissionDetail:
+      type: object
+      required: [submission, studentName, exercises, answers]
+      properties:
+        submission: {$ref: '#/components/schemas/Submission'}
+        studentName: {type: string}
+        exercises: {type: array, items: {$ref: '#/components/schemas/Exercise'}}
+        answers: {type: array, items: {$ref: '#/components/schemas/Answer'}}
+    StudentSubmission:
+      type: object
+      required: [studentId, studentName]
+      properties:
+        studentId: {type: string, format: uuid}
+        studentName: {type: string}
+        submission: {$ref: '#/components/schemas/Submission'}
+    StudentSubmissionList:
+      type: object
+      required: [items]
+      properties:
+        items: {type: array, items: {$ref: '#/components/schemas/StudentSubmission'}}
+    ReturnedCount:
+      type: object
+      required: [returnedCount]
+      properties:
+        returnedCount: {type: integer}
+    DialogueTurn:
+      type: object
+      required: [role, text]
+      properties:
+        role: {type: string, enum: [user, ai]}
+        text: {type: string, minLength: 1, maxLength: 500}
+        audioFileId: {type: string, format: uuid}
+        audioUrl: {type: string, description: Signed path of `audioFileId`. Set by the server.}
+    AnswerResponse:
+      type: object
+      properties:
+        value: {type: boolean, description: For `truefalse`., x-go-type-skip-optional-pointer: false}
+        optionIndex: {type: integer, minimum: 0, description: For `choice`., x-go-type-skip-optional-pointer: false}
+        matches:
+          type: array
+          description: For `match`. Entry i is the `right` text chosen for pair i, or empty.
+          maxItems: 8
+          items: {type: string, maxLength: 100}
+        words: {type: array, description: For `order`., maxItems: 20, items: {type: string, maxLength: 20}}
+        text: {type: string, maxLength: 2000, description: For `free` (up to 1000) and `composition` (50 to 2000).}
+        turns: {type: array, description: For `dialogue`., maxItems: 21, items: {$ref: '#/components/schemas/DialogueTurn'}}
+        skipped:
+          type: string
+          description: Why there is no answer. A skipped exercise scores 0.
+          enum: [unanswered, unknown, no_microphone]
+    AnswerInput:
+      type: object
+      required: [submissionId, exerciseId, response]
+      properties:
+        submissionId: {type: string, format: uuid}
+        exerciseId: {type: string, format: uuid}
+        response: {$ref: '#/components/schemas/AnswerResponse'}
+        audioFileId: {type: string, format: uuid, description: The recording of a `speaking` or `free` answer.}
+    Answer:
+      type: object
+      required: [id, submissionId, exerciseId, response, state, annotations]
+      properties:
+        id: {type: string, format: uuid}
+        submissionId: {type: string, format: uuid}
+        exerciseId: {type: string, format: uuid}
+        response: {$ref: '#/components/schemas/AnswerResponse'}
+        audioFileId: {type: string, format: uuid}
+        audioUrl: {type: string}
+        autoScore: {type: integer, description: Absent until scored and while a placement is in progress., x-go-type-skip-optional-pointer: false}
+        feedback: {$ref: '#/components/schemas/AnswerFeedback'}
+        state: {$ref: '#/components/schemas/AnswerState'}
+        annotations: {$ref: '#/components/schemas/Annotations'}
