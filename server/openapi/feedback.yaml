@@ -27,3 +27,5 @@ components:
           items: { $ref: '#/components/schemas/SentenceFeedback' }
         modelAnswer: { type: string, description: For `free`. A good answer at the learner's level. }
         isGoalReached: { type: boolean, description: For `dialogue`., x-go-type-skip-optional-pointer: false }
+        speech: { $ref: '#/components/schemas/SpeechResult' }
+        speechIssue: { $ref: '#/components/schemas/SpeechIssue' }
