@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActionSheetCustom } from 'react-native-actionsheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OUTLINE_WIDTH, radius, spacing, type ColorName } from '@/constants/theme';
+import { useOverlayState, type ActionSheetOptions } from '@/contexts/overlay-context';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Text } from './text';
+
+const ROW_HEIGHT = 54;
+
+function renderOption(label: string, color: ColorName) {
+  return (
+    <View role="button" style={styles.option}>
+      <Text variant="rowTitle" color={color} align="center" numberOfLines={2}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** Opens when mounted. An action runs after the sheet has closed, so it may present a picker. */
+export function ActionSheet({
+  title,
+  actions,
+  onClose,
+}: ActionSheetOptions & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<ActionSheetCustom>(null);
+  useEffect(() => sheetRef.current?.show(), []);
+
+  // The library adds up these heights and margins to size the sheet, so they must be numbers.
+  const height = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const row = { height, marginTop: 0, backgroundColor: colors.background };
+
+  return (
+    <ActionSheetCustom
+      ref={sheetRef}
+      title={
+        <View style={styles.heading}>
+          <View style={[styles.handle, { backgroundColor: colors.gridLine }]} />
+          {!!title && (
+            <Text role="heading" variant="button" align="center" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </View>
+      }
+      options={[
+        ...actions.map((action) =>
+          renderOption(action.label, action.isDestructive ? 'danger' : 'text'),
+        ),
+        renderOption(t('actions.cancel'), 'link'),
+      ]}
+      cancelButtonIndex={actions.length}
+      buttonUnderlayColor={colors.selected}
+      onPress={(index) => {
+        onClose();
+        actions[index]?.onPress();
+      }}
+      styles={{
+        overlay: { opacity: 1, backgroundColor: colors.scrim },
+        body: [styles.body, { backgroundColor: colors.background, borderColor: colors.outline }],
+        titleBox: {
+          height: title ? height + spacing.md : spacing.xl,
+          backgroundColor: colors.transparent,
+        },
+        buttonBox: { ...row, borderBottomWidth: 1, borderColor: colors.divider },
+        cancelButtonBox: { ...row, marginBottom: insets.bottom + spacing.sm },
+      }}
+    />
+  );
+}
+
+export function useActionSheet() {
+  const { setOverlay } = useOverlayState();
+  return useCallback(
+    (options: ActionSheetOptions) => setOverlay({ kind: 'actionSheet', options }),
+    [setOverlay],
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    borderTopWidth: OUTLINE_WIDTH,
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+  },
+  heading: {
+    flex: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    padding: spacing.md,
+    gap: spacing.md,
+  },
+  handle: { width: 40, height: 4, borderRadius: radius.pill },
+  option: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+});

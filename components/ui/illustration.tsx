@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { illustrations } from '@/assets/illustrations';
+import { getToneColors, type Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+export type IllustrationName = keyof typeof illustrations;
+
+interface IllustrationProps {
+  name: IllustrationName;
+  size?: number;
+}
+
+export function Illustration({ name, size = 28 }: IllustrationProps) {
+  const xml = `<svg viewBox="0 0 32 32">${illustrations[name]}</svg>`;
+  return (
+    <View aria-hidden>
+      <SvgXml xml={xml} width={size} height={size} />
+    </View>
+  );
+}
+
+export function IllustrationTile({
+  name,
+  size = 48,
+  tone = 'neutral',
+}: IllustrationProps & { tone?: Tone }) {
+  const backgroundColor = getToneColors(useTheme().colors, tone).background;
+  return (
+    <View style={[styles.tile, { width: size, height: size, backgroundColor }]}>
+      <Illustration name={name} size={size * 0.62} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: 12, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Card } from './card';
+import { Icon } from './icon';
+import { RaisedPressable, type RaisedPressableProps } from './raised-pressable';
+import { Text } from './text';
+
+interface RowProps extends RaisedPressableProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** In a pressable row this must not be a control: screen readers cannot reach a nested one. */
+  trailing?: ReactNode;
+  showsChevron?: boolean;
+}
+
+/** A list row, raised if it has `onPress`. `children` go below the title line. */
+export function Row({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  showsChevron,
+  children,
+  ...pressableProps
+}: RowProps) {
+  const content = (
+    <>
+      <View style={styles.line}>
+        {leading}
+        <View style={styles.texts}>
+          <Text variant="rowTitle" numberOfLines={3}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" color="textSecondary" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+        {showsChevron && <Icon name="chevron-forward" size={20} />}
+      </View>
+      {children}
+    </>
+  );
+  if (!pressableProps.onPress) {
+    return (
+      <Card testID={pressableProps.testID} style={[styles.face, pressableProps.style]}>
+        {content}
+      </Card>
+    );
+  }
+  return (
+    <RaisedPressable {...pressableProps} faceStyle={styles.face}>
+      {content}
+    </RaisedPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { minHeight: 60, justifyContent: 'center', padding: spacing.md, gap: 10 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  texts: { flex: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '50%' },
+});

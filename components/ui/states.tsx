@@ -1,0 +1,73 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { isConnectionError, translateError } from '@/services/api/errors';
+
+import { Button, type ButtonProps } from './button';
+import { Mascot, type MascotPose } from './mascot';
+import { Text } from './text';
+
+interface EmptyStateProps extends PropsWithChildren {
+  pose?: MascotPose;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ pose = 'idle', title, message, action, children }: EmptyStateProps) {
+  return (
+    <View style={styles.state}>
+      <Mascot pose={pose} size={136} />
+      <Text role="heading" variant="prompt" align="center">
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      )}
+      {action && <Button style={styles.action} {...action} />}
+      {children}
+    </View>
+  );
+}
+
+function useRetryAction(onRetry?: () => void): ButtonProps | undefined {
+  const { t } = useTranslation();
+  if (!onRetry) return undefined;
+  return { label: t('actions.retry'), icon: 'refresh', variant: 'secondary', onPress: onRetry };
+}
+
+export function OfflineState({ message, onRetry }: { message?: string; onRetry?: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      pose="think"
+      title={t('needsConnection')}
+      message={message ?? t('states.offlineMessage')}
+      action={useRetryAction(onRetry)}
+    />
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
+  const { t } = useTranslation();
+  const action = useRetryAction(onRetry);
+  const message = translateError(error);
+  if (isConnectionError(error)) return <OfflineState message={message} onRetry={onRetry} />;
+  return <EmptyState pose="sad" title={t('states.errorTitle')} message={message} action={action} />;
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
+});

@@ -1,0 +1,77 @@
+import { Children, type ReactNode, type Ref } from 'react';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+
+import { fonts, typography, type ColorName, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { splitScriptRuns } from '@/utils/text';
+
+type TextAlignment = 'start' | 'center' | 'end';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextAlignment;
+  ref?: Ref<NativeText>;
+}
+
+const MAX_FONT_SCALE = 2;
+
+/** Phones mirror `left` and `right` in a right-to-left layout; browsers do not. */
+function resolveTextAlign(align: TextAlignment, isRtl: boolean) {
+  if (align === 'center') return align;
+  const isMirrored = isRtl && Platform.OS === 'web';
+  return (align === 'start') === isMirrored ? 'right' : 'left';
+}
+
+function renderScriptRuns(child: ReactNode): ReactNode {
+  if (typeof child !== 'string') return child;
+  return splitScriptRuns(child).map(({ text, isChinese }, index) =>
+    isChinese ? (
+      <NativeText key={index} style={styles.chinese}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );
+}
+
+/** Sets Chinese in the bundled font, because a system font may draw Japanese glyph forms. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  style,
+  children,
+  ...textProps
+}: TextProps) {
+  const { colors, isRtl } = useTheme();
+  const runs = typeof children === 'string' ? splitScriptRuns(children) : [];
+  const isAllChinese = runs.length === 1 && runs[0]?.isChinese;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: resolveTextAlign(align, isRtl) },
+        // Tracking breaks the joins between Arabic letters.
+        isRtl && styles.untracked,
+        style,
+        isAllChinese && styles.chinese,
+      ]}
+    >
+      {isAllChinese ? children : Children.map(children, renderScriptRuns)}
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({
+  chinese: { fontFamily: fonts.chinese },
+  untracked: { letterSpacing: 0 },
+});

@@ -1,0 +1,45 @@
+// Hermes has no Intl.PluralRules, and i18next reads it during initialization.
+import 'intl-pluralrules';
+
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { LANGUAGE_NAMES, type Language } from '@/constants/languages';
+import { resources } from '@/locales/resources';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: (typeof resources)['en'];
+  }
+}
+
+export const NAMESPACES = Object.keys(resources.en);
+
+export const AVAILABLE_LANGUAGES = (Object.keys(LANGUAGE_NAMES) as Language[]).filter(
+  (language) => language in resources,
+);
+
+/** Returns the first of `codes` that has a translation, or English. */
+export function resolveLanguage(...codes: (string | null | undefined)[]): Language {
+  const matches = codes.map((code) => AVAILABLE_LANGUAGES.find((language) => language === code));
+  return matches.find(Boolean) ?? 'en';
+}
+
+export function getDeviceLanguage(): Language {
+  return resolveLanguage(...getLocales().map((locale) => locale.languageCode));
+}
+
+export const i18n = i18next;
+
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  ns: NAMESPACES,
+  defaultNS: 'common',
+  initAsync: false,
+  // React escapes on render.
+  interpolation: { escapeValue: false },
+});
