@@ -1,9 +1,13 @@
-// Extracts the pictures named in illustration-names.txt from Fluent Emoji Flat (MIT).
+// Extracts from Fluent Emoji Flat (MIT) the pictures named in illustration-names.txt and those of
+// the server's picture vocabulary.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 const { icons } = createRequire(import.meta.url)('@iconify-json/fluent-emoji-flat/icons.json');
-const names = readFileSync('scripts/illustration-names.txt', 'utf8').split(/\s+/).filter(Boolean);
+const names = [
+  ...readFileSync('scripts/illustration-names.txt', 'utf8').match(/\S+/g),
+  ...readFileSync('server/internal/practice/pictures.yaml', 'utf8').match(/(?<=picture: )[\w-]+/g),
+];
 
 const entries = [...new Set(names)].sort().map((name) => {
   if (!icons[name]) throw new Error(`Fluent Emoji Flat has no picture named "${name}"`);
