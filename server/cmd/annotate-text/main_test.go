@@ -1,0 +1,16 @@
+package main
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+)
+
+func TestAnnotateLinesPrintsOneArrayPerLine(t *testing.T) {
+	var output strings.Builder
+
+	require.NoError(t, annotateLines(strings.NewReader("12个。\r\n\n好"), &output))
+
+	require.Equal(t, `["shi2 er4","","ge4",""]`+"\n[]\n"+`["hao3"]`+"\n", output.String())
+}
