@@ -485,7 +485,7 @@ paths:
       operationId: scoreSpeech
       summary: Scores the pronunciation of a recording; the audio is not kept
       description: >-
-        A recording that cannot be scored gets 422 with a `SpeechIssue` as its code. Sending the same recording and text again returns the same result.
+        A recording that cannot be scored gets 400 with a `SpeechIssue` as its code. Sending the same recording and text again returns the same result.
       tags: [raw]
       requestBody:
         required: true
@@ -1023,7 +1023,7 @@ components:
       type: object
       required: [text]
       properties:
-        text: {type: string, minLength: 1, maxLength: 2000}
+        text: {type: string, minLength: 1, maxLength: 400}
     SpeechIssue:
       type: string
       description: Why a recording could not be scored.

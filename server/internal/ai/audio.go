@@ -18,13 +18,6 @@ const (
 	maxTranscriptLength = 2000
 )
 
-// Audio is synthesized speech.
-type Audio struct {
-	Data []byte
-	// Extension includes the dot, as in ".mp3".
-	Extension string
-}
-
 // CanTranscribe reports whether Transcribe has an endpoint.
 func (c *Client) CanTranscribe() bool { return c.config.Transcription.IsConfigured() }
 
@@ -59,10 +52,10 @@ func (c *Client) Transcribe(ctx context.Context, wav []byte) (string, error) {
 	return strings.TrimSpace(reply.Text), nil
 }
 
-// Synthesize returns text as MP3, or as WAV from a provider that ignores the requested format.
-func (c *Client) Synthesize(ctx context.Context, text string) (Audio, error) {
+// Synthesize returns text as a WAV file, the one audio format that storage serves.
+func (c *Client) Synthesize(ctx context.Context, text string) ([]byte, error) {
 	if !c.CanSynthesize() {
-		return Audio{}, fmt.Errorf("synthesize: %w", ErrNotConfigured)
+		return nil, fmt.Errorf("synthesize: %w", ErrNotConfigured)
 	}
 	requestCtx, cancel := context.WithTimeout(ctx, c.config.Timeout)
 	defer cancel()
@@ -71,23 +64,22 @@ func (c *Client) Synthesize(ctx context.Context, text string) (Audio, error) {
 		Input:          text,
 		Model:          c.config.Synthesis.Model,
 		Voice:          openai.AudioSpeechNewParamsVoiceUnion{OfString: openai.String(c.config.SynthesisVoice)},
-		ResponseFormat: openai.AudioSpeechNewParamsResponseFormatMP3,
+		ResponseFormat: openai.AudioSpeechNewParamsResponseFormatWAV,
 	})
 	if err != nil {
-		return Audio{}, wrapRequestError(ctx, "synthesize", err)
+		return nil, wrapRequestError(ctx, "synthesize", err)
 	}
 	defer func() { _ = response.Body.Close() }()
 
 	data, err := io.ReadAll(io.LimitReader(response.Body, maxSynthesizedBytes+1))
 	if err != nil {
-		return Audio{}, wrapRequestError(ctx, "synthesize", err)
+		return nil, wrapRequestError(ctx, "synthesize", err)
 	}
 	if len(data) > maxSynthesizedBytes {
-		return Audio{}, fmt.Errorf("synthesize: %w: audio exceeds %d bytes", ErrInvalidReply, maxSynthesizedBytes)
+		return nil, fmt.Errorf("synthesize: %w: audio exceeds %d bytes", ErrInvalidReply, maxSynthesizedBytes)
 	}
-	format := mimetype.Detect(data)
-	if !format.Is("audio/mpeg") && !format.Is("audio/wav") {
-		return Audio{}, fmt.Errorf("synthesize: %w: body is %s", ErrInvalidReply, format)
+	if format := mimetype.Detect(data); !format.Is("audio/wav") {
+		return nil, fmt.Errorf("synthesize: %w: body is %s", ErrInvalidReply, format)
 	}
-	return Audio{Data: data, Extension: format.Extension()}, nil
+	return data, nil
 }

@@ -24,8 +24,10 @@ const (
 	Synthesis     = "synthesis"
 )
 
-// SynthesizedAudio is the body of every speech reply: an ID3 header, which identifies an MP3 file.
-const SynthesizedAudio = "ID3\x04\x00\x00\x00\x00\x00\x00"
+// SynthesizedAudio is the body of every speech reply: 0.1 s of silence at 24 kHz, with the
+// placeholder sizes of a streamed WAV file.
+var SynthesizedAudio = "RIFF\xff\xff\xff\xffWAVEfmt \x10\x00\x00\x00\x01\x00\x01\x00\xc0\x5d\x00\x00\x80\xbb\x00\x00\x02\x00\x10\x00" +
+	"data\xff\xff\xff\xff" + string(make([]byte, 4800))
 
 // Request is a request that the provider received. For audio, Message holds the raw body.
 type Request = providerprotocol.ChatRequest
@@ -158,7 +160,7 @@ func (p *Provider) handleTranscription(writer http.ResponseWriter, request *http
 func (p *Provider) handleSynthesis(writer http.ResponseWriter, request *http.Request) {
 	body, _ := io.ReadAll(request.Body)
 	if p.admitRequest(writer, request, Request{Prompt: Synthesis, Message: string(body)}) {
-		writer.Header().Set("Content-Type", "audio/mpeg")
+		writer.Header().Set("Content-Type", "audio/wav")
 		_, _ = io.WriteString(writer, SynthesizedAudio)
 	}
 }
