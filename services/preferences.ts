@@ -10,6 +10,7 @@ const preferencesSchema = z.object({
   /** The last language chosen on this device; it applies while nobody is signed in. */
   language: z.string().optional().catch(undefined),
   areRemindersEnabled: z.boolean().catch(true),
+  isPinyinShown: z.boolean().catch(true),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
