@@ -509,6 +509,7 @@ paths:
   /ai/synthesis:
     post:
       operationId: synthesizeSpeech
+      tags: [raw]
       summary: Returns synthesized audio for use as `promptAudioId`; a repeated text is served from the cache
       x-role: teacher
       requestBody:
@@ -713,6 +714,8 @@ components:
         sampleAi: {type: boolean, description: AI replies are development samples.}
     AnnotatedWord:
       type: object
+      x-go-type: chinese.AnnotatedWord
+      x-go-type-import: {path: tongzhuo/server/internal/chinese}
       required: [text]
       properties:
         text: {type: string}
@@ -722,6 +725,8 @@ components:
           items: {type: string}
     Annotations:
       type: object
+      x-go-type: chinese.Annotations
+      x-go-type-import: {path: tongzhuo/server/internal/chinese}
       description: The words of each Chinese string in the enclosing object, keyed by that string.
       additionalProperties: {type: array, items: {$ref: '#/components/schemas/AnnotatedWord'}}
     AssignmentStatus: {type: string, enum: [draft, published, closed]}

@@ -72,6 +72,8 @@ components:
         sampleAi: { type: boolean, description: AI replies are development samples. }
     AnnotatedWord:
       type: object
+      x-go-type: chinese.AnnotatedWord
+      x-go-type-import: { path: tongzhuo/server/internal/chinese }
       required: [text]
       properties:
         text: { type: string }
@@ -81,5 +83,7 @@ components:
           items: { type: string }
     Annotations:
       type: object
+      x-go-type: chinese.Annotations
+      x-go-type-import: { path: tongzhuo/server/internal/chinese }
       description: The words of each Chinese string in the enclosing object, keyed by that string.
       additionalProperties: { type: array, items: { $ref: '#/components/schemas/AnnotatedWord' } }

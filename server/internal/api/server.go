@@ -1,0 +1,26 @@
+package api
+
+import (
+	"log/slog"
+
+	"tongzhuo/server/internal/account"
+	"tongzhuo/server/internal/assignment"
+	"tongzhuo/server/internal/classroom"
+	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/exercise"
+	"tongzhuo/server/internal/storage"
+	"tongzhuo/server/internal/submission"
+)
+
+// Server implements the operations of openapi.yaml on the feature services.
+type Server struct {
+	Logger *slog.Logger
+	Info   contract.ServerInfo
+
+	Accounts    *account.Service
+	Assignments *assignment.Service
+	Classes     *classroom.Service
+	Files       *storage.Store
+	Library     *exercise.Library
+	Submissions *submission.Service
+}

@@ -1,0 +1,38 @@
+package app
+
+import (
+	"fmt"
+
+	"tongzhuo/server/internal/account"
+	"tongzhuo/server/internal/api"
+	"tongzhuo/server/internal/assignment"
+	"tongzhuo/server/internal/classroom"
+	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/exercise"
+	"tongzhuo/server/internal/ratelimit"
+	"tongzhuo/server/internal/storage"
+	"tongzhuo/server/internal/submission"
+)
+
+func (a *App) buildServices(options Options) error {
+	config, now := options.Config, options.Now
+	files, err := storage.New(a.DB, config.FileDirectory, config.SecretKey, now)
+	if err != nil {
+		return fmt.Errorf("open FILE_DIRECTORY: %w", err)
+	}
+	passwords, err := account.NewPasswordHasher(options.PasswordCost)
+	if err != nil {
+		return err
+	}
+	limiter := ratelimit.New(a.Redis, config.RedisPrefix, options.Logger)
+
+	services := &api.Server{Logger: options.Logger, Info: contract.ServerInfo{SampleAi: options.IsSampleAI}, Files: files}
+	services.Accounts = account.NewService(a.DB, limiter, passwords, config.SecretKey, now)
+	services.Classes = classroom.NewService(a.DB, limiter, now)
+	services.Library = exercise.NewLibrary(a.DB, files)
+	services.Submissions = submission.NewService(a.DB, files, a.Events, now)
+	services.Assignments = assignment.NewService(a.DB, files, services.Submissions, a.Events)
+
+	a.Services = services
+	return nil
+}

@@ -1,0 +1,42 @@
+// Package config reads and validates the server's environment variables.
+package config
+
+import (
+	"fmt"
+
+	"github.com/caarlos0/env/v11"
+
+	"tongzhuo/server/internal/ai"
+)
+
+const minSecretLength = 32
+
+// Config holds every setting; docs/configuration.md describes each variable.
+type Config struct {
+	Port             int      `env:"PORT" envDefault:"8080"`
+	DatabaseURL      string   `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize int      `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+	RedisURL         string   `env:"REDIS_URL,notEmpty"`
+	RedisPrefix      string   `env:"REDIS_PREFIX" envDefault:"tongzhuo"`
+	SecretKey        string   `env:"SECRET_KEY,notEmpty"`
+	FileDirectory    string   `env:"FILE_DIRECTORY,notEmpty"`
+	TrustedProxies   []string `env:"TRUSTED_PROXIES"`
+	CORSOrigins      []string `env:"CORS_ORIGINS"`
+
+	AI ai.Config
+}
+
+// Parse builds a Config from environment, a map of variable names to values.
+func Parse(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	if len(config.SecretKey) < minSecretLength {
+		return Config{}, fmt.Errorf("SECRET_KEY has %d bytes; it needs at least %d", len(config.SecretKey), minSecretLength)
+	}
+	if config.DatabasePoolSize < 2 {
+		return Config{}, fmt.Errorf("DATABASE_POOL_SIZE is %d; it must be at least 2", config.DatabasePoolSize)
+	}
+	return config, nil
+}

@@ -1,0 +1,57 @@
+package exercise
+
+import (
+	"strings"
+
+	"tongzhuo/server/internal/apperror"
+	"tongzhuo/server/internal/chinese"
+	"tongzhuo/server/internal/contract"
+)
+
+func normalizeOpenQuestion(_ contract.ExerciseContent, content *contract.ExerciseContent) error {
+	return requireQuestion(*content)
+}
+
+func normalizeDialogue(input contract.ExerciseContent, content *contract.ExerciseContent) error {
+	content.Scenario = strings.TrimSpace(input.Scenario)
+	if content.Scenario == "" {
+		return newRequiredError("scenario")
+	}
+	if input.Dialogue == nil {
+		return newRequiredError("dialogue")
+	}
+	setup := *input.Dialogue
+	fields := []struct {
+		name  string
+		value *string
+	}{
+		{"dialogue.studentRole", &setup.StudentRole},
+		{"dialogue.partnerRole", &setup.PartnerRole},
+		{"dialogue.goal", &setup.Goal},
+		{"dialogue.openingLine", &setup.OpeningLine},
+	}
+	for _, field := range fields {
+		if *field.value = strings.TrimSpace(*field.value); *field.value == "" {
+			return newRequiredError(field.name)
+		}
+	}
+	content.Dialogue = &setup
+	return nil
+}
+
+func normalizeSpeaking(input contract.ExerciseContent, content *contract.ExerciseContent) error {
+	content.SpeakingMode = input.SpeakingMode
+	if content.SpeakingMode == "" {
+		return newRequiredError("speakingMode")
+	}
+	if content.SpeakingMode == contract.SpeakingModeFree {
+		return requireQuestion(*content)
+	}
+	switch syllableCount := len(chinese.CollectSyllables(chinese.Annotate(content.ReferenceText))); {
+	case syllableCount == 0:
+		return apperror.NewInvalidField("referenceText", apperror.FieldRequired, "must contain Chinese text")
+	case syllableCount > maxSpeakingSyllables:
+		return apperror.NewInvalidField("referenceText", apperror.FieldTooLong, "must have at most %d syllables", maxSpeakingSyllables)
+	}
+	return nil
+}

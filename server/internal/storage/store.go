@@ -1,0 +1,146 @@
+// Package storage keeps photos and recordings in a private directory and signs the paths that
+// serve them.
+package storage
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io/fs"
+	"os"
+	"path/filepath"
+	"syscall"
+	"time"
+
+	"github.com/google/renameio/v2"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"tongzhuo/server/internal/apperror"
+	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/database"
+	"tongzhuo/server/internal/model"
+)
+
+var errStorageFull = apperror.New(apperror.KindStorageFull, "storage_full", "the server's disk is full; the file was not stored")
+
+// Store holds one row and one file on disk per upload.
+type Store struct {
+	db        *gorm.DB
+	directory string
+	secretKey []byte
+	now       func() time.Time
+}
+
+// New returns a Store that writes to directory, creating it if needed.
+func New(db *gorm.DB, directory, secretKey string, now func() time.Time) (*Store, error) {
+	if err := os.MkdirAll(directory, 0o700); err != nil {
+		return nil, err
+	}
+	return &Store{db: db, directory: directory, secretKey: []byte(secretKey), now: now}, nil
+}
+
+// Directory returns the directory that holds the files.
+func (s *Store) Directory() string { return s.directory }
+
+// SaveUpload validates and stores a user's file. Saving the same id again changes nothing.
+func (s *Store) SaveUpload(ctx context.Context, ownerID, id uuid.UUID, kind contract.FileKind, data []byte) (contract.StoredFile, error) {
+	file := model.File{ID: id, OwnerID: &ownerID, Kind: kind}
+	var err error
+	if kind == contract.FileKindImage {
+		data, err = reencodeImage(ctx, data)
+	} else {
+		file.DurationMs, err = measureRecording(data)
+	}
+	if err != nil {
+		return contract.StoredFile{}, err
+	}
+	return s.Save(ctx, file, data)
+}
+
+// Save stores data, which the caller has validated: JPEG for an image, WAV for audio.
+// The row commits only after the whole file is on disk.
+func (s *Store) Save(ctx context.Context, file model.File, data []byte) (contract.StoredFile, error) {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&file)
+		if result.Error != nil {
+			return result.Error
+		}
+		if result.RowsAffected == 0 {
+			return requireSameFile(tx, file)
+		}
+		return renameio.WriteFile(s.buildDiskPath(file.ID, file.Kind), data, 0o600, renameio.WithTempDir(s.directory))
+	})
+	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) {
+		return contract.StoredFile{}, errStorageFull
+	}
+	if err != nil {
+		return contract.StoredFile{}, fmt.Errorf("save file %s: %w", file.ID, err)
+	}
+	return contract.StoredFile{ID: file.ID, Kind: file.Kind, URL: s.SignPath(file.ID, file.Kind), DurationMs: file.DurationMs}, nil
+}
+
+func requireSameFile(tx *gorm.DB, file model.File) error {
+	stored, err := database.TakeOne[model.File](tx.Where("id = ?", file.ID), "file")
+	if err != nil {
+		return err
+	}
+	if stored.Kind != file.Kind || model.FromNullable(stored.OwnerID) != model.FromNullable(file.OwnerID) {
+		return apperror.ErrIDConflict
+	}
+	return nil
+}
+
+// Read returns a file's bytes. The caller has checked that the user may have them.
+func (s *Store) Read(id uuid.UUID, kind contract.FileKind) ([]byte, error) {
+	return os.ReadFile(s.buildDiskPath(id, kind))
+}
+
+// RemoveFromDisk deletes the bytes of files whose rows have been deleted.
+func (s *Store) RemoveFromDisk(files []model.File) error {
+	var failures []error
+	for _, file := range files {
+		if err := os.Remove(s.buildDiskPath(file.ID, file.Kind)); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			failures = append(failures, err)
+		}
+	}
+	return errors.Join(failures...)
+}
+
+// Reference is a request field that names a file.
+type Reference struct {
+	Field string
+	ID    uuid.UUID
+	Kind  contract.FileKind
+}
+
+// RequireUsable returns a field error unless each referenced file has the expected kind and is
+// the user's own or shared. A reference with a zero ID is ignored.
+func RequireUsable(db *gorm.DB, userID uuid.UUID, references ...Reference) error {
+	for _, reference := range references {
+		if reference.ID == uuid.Nil {
+			continue
+		}
+		file, err := database.TakeOptional[model.File](
+			db.Where("id = ? AND kind = ? AND (owner_id = ? OR owner_id IS NULL)", reference.ID, reference.Kind, userID))
+		if err != nil {
+			return fmt.Errorf("load file %s: %w", reference.ID, err)
+		}
+		if file == nil {
+			return apperror.NewInvalidField(reference.Field, apperror.FieldInvalid, "must name an %s file that you uploaded", reference.Kind)
+		}
+	}
+	return nil
+}
+
+func (s *Store) buildDiskPath(id uuid.UUID, kind contract.FileKind) string {
+	return filepath.Join(s.directory, buildFileName(id, kind))
+}
+
+func buildFileName(id uuid.UUID, kind contract.FileKind) string {
+	if kind == contract.FileKindImage {
+		return id.String() + ".jpg"
+	}
+	return id.String() + ".wav"
+}
