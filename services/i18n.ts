@@ -43,3 +43,9 @@ void i18n.use(initReactI18next).init({
   // React escapes on render.
   interpolation: { escapeValue: false },
 });
+
+/** Switches to `preferredLanguage`, or to the device's language if there is none. */
+export function applyLanguage(preferredLanguage: string | undefined): void {
+  const language = resolveLanguage(preferredLanguage, getDeviceLanguage());
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+}

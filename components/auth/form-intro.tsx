@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Mascot, type MascotPose } from '@/components/ui/mascot';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+
+interface FormIntroProps {
+  pose: MascotPose;
+  title: string;
+  message: string;
+}
+
+export function FormIntro({ pose, title, message }: FormIntroProps) {
+  return (
+    <View style={styles.intro}>
+      <Mascot pose={pose} size={104} />
+      <Text variant="prompt" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+});

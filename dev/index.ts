@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { configureApi, resolveApiUrl } from '@/services/api/client';
+import type { Device } from '@/services/device/types';
+
+/** On a phone `localhost` is the phone itself, so the API is looked for on Metro's host. */
+function getDevelopmentApiUrl(): string {
+  const metroHost = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
+  const { hostname } = new URL(`http://${metroHost ?? 'localhost'}`);
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8080}`;
+}
+
+/* eslint-disable @typescript-eslint/no-require-imports -- A browser cannot evaluate native modules. */
+function createDevice(): Device {
+  if (Platform.OS === 'web') return require('./stand-ins/browser-device').createBrowserDevice();
+  const { createNativeDevice } = require('@/services/device/native-device');
+  return createNativeDevice({ healthUrl: resolveApiUrl('/health') });
+}
+/* eslint-enable @typescript-eslint/no-require-imports */
+
+configureApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl() });
+
+const device = createDevice();
+
+registerRootComponent(() => createElement(App, { device }));

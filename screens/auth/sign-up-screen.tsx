@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/credential-fields';
+import { LanguageRow } from '@/components/auth/language-row';
+import { RolePicker } from '@/components/auth/role-picker';
+import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/form-field';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useAuthentication } from '@/hooks/use-account';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+import { MAX_DISPLAY_NAME_LENGTH, signUpSchema, type SignUpValues } from '@/services/account-forms';
+import { updatePreferences } from '@/services/preferences';
+
+export function SignUpScreen() {
+  const { t } = useTranslation('auth');
+  const { signUp } = useAuthentication();
+  const form = useForm<SignUpValues>({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { role: 'student', displayName: '', email: '', password: '' },
+  });
+  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, signUp, {
+    email_taken: 'email',
+  });
+
+  return (
+    <Screen
+      title={t('createAccount')}
+      footer={
+        <>
+          {errorMessage && <Notice tone="danger" icon="alert-circle" message={errorMessage} />}
+          <Button label={t('createAccount')} loading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <Text variant="prompt">{t('roleQuestion')}</Text>
+      <Controller
+        control={form.control}
+        name="role"
+        render={({ field }) => <RolePicker value={field.value} onChange={field.onChange} />}
+      />
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t('displayName')}
+        maxCharacters={MAX_DISPLAY_NAME_LENGTH}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormField
+        control={form.control}
+        name="email"
+        label={t('email')}
+        {...EMAIL_INPUT_PROPS}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        control={form.control}
+        name="password"
+        label={t('password')}
+        hint={t('passwordHint')}
+        {...NEW_PASSWORD_INPUT_PROPS}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <RowGroup>
+        <LanguageRow onChange={(language) => updatePreferences({ language })} />
+      </RowGroup>
+    </Screen>
+  );
+}
