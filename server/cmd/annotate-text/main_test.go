@@ -10,7 +10,7 @@ import (
 func TestAnnotateLinesPrintsOneArrayPerLine(t *testing.T) {
 	var output strings.Builder
 
-	require.NoError(t, annotateLines(strings.NewReader("12个。\r\n\n好"), &output))
+	require.NoError(t, annotateLines(strings.NewReader("12本。\r\n\n好"), &output))
 
-	require.Equal(t, `["shi2 er4","","ge4",""]`+"\n[]\n"+`["hao3"]`+"\n", output.String())
+	require.Equal(t, `["shi2 er4","","ben3",""]`+"\n[]\n"+`["hao3"]`+"\n", output.String())
 }

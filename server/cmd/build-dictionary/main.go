@@ -68,7 +68,7 @@ func buildDictionary(paths sourcePaths, outputDirectory string) error {
 // mapSimplifiedForms maps each traditional character to its commonest simplified form. A character that
 // simplified text also uses, such as 著, is left out.
 func mapSimplifiedForms(entries []entry) map[rune]rune {
-	const minimumRatio = 5
+	const minimumRatio = 10
 	pairCounts := map[[2]rune]int{}
 	simplifiedCounts := map[rune]int{}
 	for _, entry := range entries {

@@ -81,7 +81,7 @@ func (l *lexicon) annotate(text string, overrides map[int]Syllable) []Word {
 	for syllable, tone := range displayed {
 		syllable.SpokenTones |= newToneSet(tone)
 	}
-	return joinErhua(tokens)
+	return joinTokens(tokens)
 }
 
 func (l *lexicon) readWord(tokens []token, index int) {
@@ -92,7 +92,7 @@ func (l *lexicon) readWord(tokens []token, index int) {
 		pinyin = l.applyRules(tokens, index)
 	}
 	switch {
-	case pinyin != "":
+	case pinyin != "" && pinyin != splitAction:
 	case word.isAmbiguousCharacter():
 		pinyin = l.predictReading(tokens, index)
 	case word.lexeme != nil:
@@ -134,12 +134,13 @@ func applyOverrides(tokens []token, overrides map[int]Syllable) map[*Syllable]in
 	return replacedTones
 }
 
-// joinErhua converts tokens to words, with a lone suffix 儿 joined to the word before it.
-func joinErhua(tokens []token) []Word {
+// joinTokens converts tokens to words. It joins the suffix 儿 to its word, and the parts of a numeral such as 五十六.
+func joinTokens(tokens []token) []Word {
 	words := make([]Word, 0, len(tokens))
 	for index, token := range tokens {
 		previous := getToken(tokens, index-1)
-		if isErhua(token.Syllables) && previous.kind == tokenHan && previous.Syllables != nil && !isErhua(previous.Syllables) {
+		isSuffix := isErhua(token.Syllables) && !isErhua(previous.Syllables)
+		if previous.kind == tokenHan && previous.Syllables != nil && (isSuffix || isNumeral(previous.key) && isNumeral(token.key)) {
 			last := &words[len(words)-1]
 			last.Text += token.Text
 			last.Syllables = append(last.Syllables, token.Syllables...)
@@ -148,6 +149,10 @@ func joinErhua(tokens []token) []Word {
 		words = append(words, token.Word)
 	}
 	return words
+}
+
+func isNumeral(word string) bool {
+	return !strings.ContainsFunc(word, func(character rune) bool { return !strings.ContainsRune(numerals+"百千万亿", character) })
 }
 
 func isErhua(syllables []Syllable) bool {

@@ -47,6 +47,12 @@ func TestAnnotateReadsReferenceCases(t *testing.T) {
 	}
 }
 
+func TestAnnotateReadsTuningCases(t *testing.T) {
+	for _, row := range readCases(t, "testdata/tuning-cases.tsv") {
+		assert.Equal(t, row[1], readSpan(row[0]), row[0])
+	}
+}
+
 func TestAnnotateReadsNumbersByTheirUse(t *testing.T) {
 	for markedText, expected := range map[string]string{
 		"一共[105]元":           "yi4 bai3 ling2 wu3",
@@ -70,7 +76,7 @@ func TestAnnotateReadsNumbersByTheirUse(t *testing.T) {
 }
 
 func TestAnnotatePutsWholeNumberOnFirstDigit(t *testing.T) {
-	assert.Equal(t, []string{"shi2 er4", "", "ge4"}, chinese.ListNumberedPinyin(chinese.Annotate("12个")))
+	assert.Equal(t, []string{"shi2 er4", "", "ben3"}, chinese.ListNumberedPinyin(chinese.Annotate("12本")))
 }
 
 func TestAnnotatePassesLatinTextAndEmojiThrough(t *testing.T) {

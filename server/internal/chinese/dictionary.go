@@ -1,6 +1,7 @@
 package chinese
 
 import (
+	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -52,18 +53,20 @@ func (e Entry) ShortMeaning() string {
 // readings last. It returns nil for an unknown word.
 func Lookup(word string) []Entry {
 	l := getLexicon()
-	for _, spelling := range []string{l.simplifyCharacters(word), word} {
-		if found := l.words[spelling]; found != nil {
-			entries := l.listEntries(found)
-			// 隻 and 只 share a lexeme, but 隻 has only its own meanings.
-			isOtherSpelling := func(entry Entry) bool { return entry.Traditional != word }
-			if word != found.simplified && slices.ContainsFunc(entries, func(entry Entry) bool { return !isOtherSpelling(entry) }) {
-				return slices.DeleteFunc(entries, isOtherSpelling)
-			}
-			return entries
-		}
+	found := cmp.Or(l.words[l.simplifyCharacters(word)], l.words[word])
+	if found == nil {
+		return nil
 	}
-	return nil
+	entries := l.listEntries(found)
+	if simplified, isShared := sharedCharacters[word]; isShared {
+		entries = append(l.listEntries(l.words[simplified]), entries...)
+	}
+	// 隻 and 只 share a lexeme, but 隻 has only its own meanings.
+	isSameSpelling := func(entry Entry) bool { return entry.Traditional == word }
+	if slices.ContainsFunc(entries, isSameSpelling) && entries[0].Simplified != word {
+		return slices.DeleteFunc(entries, func(entry Entry) bool { return !isSameSpelling(entry) })
+	}
+	return entries
 }
 
 func (l *lexicon) listEntries(word *lexeme) []Entry {

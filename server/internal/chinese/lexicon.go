@@ -107,7 +107,7 @@ func parseDictionary(content string) []lexeme {
 				partOfSpeech: fields[4],
 				frequency:    frequency,
 				cost:         computeWordCost(frequency),
-				classes:      classifyWord(fields[4], fields[2], fields[6]),
+				classes:      classifyWord(fields[0], fields[4], fields[2], fields[6]),
 			})
 		}
 		current := &lexemes[len(lexemes)-1]

@@ -15,6 +15,9 @@ var rulesFile string
 // clauseWindow bounds how many words "before" and "after" inspect, which keeps annotation linear.
 const clauseWindow = 8
 
+// splitAction stands in place of the pinyin in a rule that rejects a word.
+const splitAction = "split"
+
 // rule gives a word its pinyin when all conditions hold.
 type rule struct {
 	pinyin     string

@@ -1,6 +1,7 @@
 package chinese
 
 import (
+	"cmp"
 	"regexp"
 	"strings"
 	"unicode"
@@ -52,12 +53,28 @@ func (l *lexicon) tokenize(text string) []token {
 		}
 		tokens = append(tokens, next)
 	}
+	tokens = l.applySplitRules(tokens)
 	start := 0
 	for index := range tokens {
 		tokens[index].Start = start
 		start += utf8.RuneCountInString(tokens[index].Text)
 	}
 	return tokens
+}
+
+// applySplitRules replaces each word that a rule rejects, such as 地点 in 高兴地点头, with its characters.
+func (l *lexicon) applySplitRules(tokens []token) []token {
+	result := make([]token, 0, len(tokens))
+	for index, word := range tokens {
+		if utf8.RuneCountInString(word.key) == 1 || l.applyRules(tokens, index) != splitAction {
+			result = append(result, word)
+			continue
+		}
+		for _, character := range word.Text {
+			result = l.appendWords(result, string(character))
+		}
+	}
+	return result
 }
 
 // scanRun returns the kind and the byte length of the run that text starts with.
@@ -118,6 +135,11 @@ func (l *lexicon) appendWords(tokens []token, run string) []token {
 				best.end, best.cost, best.lexeme = end, word.cost+steps[end].cost, word
 			}
 		}
+		if end := start + 4; end <= length {
+			if word := l.findReduplication(simplified[best.offset:steps[end].offset]); word != nil && word.cost+steps[end].cost < best.cost {
+				best.end, best.cost, best.lexeme = end, word.cost+steps[end].cost, word
+			}
+		}
 	}
 
 	for start := 0; start < length; start = steps[start].end {
@@ -132,6 +154,25 @@ func (l *lexicon) appendWords(tokens []token, run string) []token {
 	return tokens
 }
 
+// findReduplication returns a lexeme for four characters that double an adjective: 干干净净 from 干净.
+func (l *lexicon) findReduplication(spelling string) *lexeme {
+	half := len(spelling) / 2
+	first, second := spelling[:half/2], spelling[half:half+half/2]
+	if spelling[half/2:half] != first || spelling[half+half/2:] != second || l.words[spelling] != nil {
+		return nil
+	}
+	base := l.words[first+second]
+	if base == nil || base.classes&classAdjective == 0 {
+		return nil
+	}
+	firstPinyin, secondPinyin, _ := strings.Cut(base.pinyin, " ")
+	if strings.HasSuffix(secondPinyin, "5") && l.words[second] != nil {
+		secondPinyin = l.words[second].pinyin
+	}
+	pinyin := strings.Join([]string{firstPinyin, firstPinyin, secondPinyin, secondPinyin}, " ")
+	return &lexeme{simplified: spelling, pinyin: pinyin, cost: base.cost, classes: base.classes}
+}
+
 // measureCodePoints returns the byte length of the first count code points of text.
 func measureCodePoints(text string, count int) int {
 	for offset := range text {
@@ -143,11 +184,14 @@ func measureCodePoints(text string, count int) int {
 	return len(text)
 }
 
+// sharedCharacters occur in simplified words (著名, 乾隆), but standing alone they are traditional forms.
+var sharedCharacters = map[string]string{"著": "着", "乾": "干"}
+
 // Simplify converts traditional characters to simplified ones, word by word. The code-point count is kept.
 func Simplify(text string) string {
 	var simplified strings.Builder
 	for _, token := range getLexicon().tokenize(text) {
-		simplified.WriteString(token.key)
+		simplified.WriteString(cmp.Or(sharedCharacters[token.key], token.key))
 	}
 	return simplified.String()
 }

@@ -1,9 +1,6 @@
 package chinese
 
-import (
-	"strings"
-	"unicode/utf8"
-)
+import "strings"
 
 // phraseSyllable is a syllable within a stretch of speech that no punctuation interrupts.
 type phraseSyllable struct {
@@ -110,7 +107,8 @@ func (p phrase) isYiOrdinal(index int) bool {
 	case !yi.endsWord():
 		return ordinalUnits[strings.TrimPrefix(yi.token.key, "一")] && !next.isOneOf("路期")
 	}
-	return ordinalUnits[next.token.key] && (yi.token.kind == tokenNumber || !next.isOneOf("比路期"))
+	// 大一号 is one size larger, and 同一班 is the same class.
+	return ordinalUnits[next.token.key] && !previous.isOneOf("大小同这那哪每") && (yi.token.kind == tokenNumber || !next.isOneOf("比路期"))
 }
 
 // isDecimalPoint tells 一点五 (1.5) from the times 一点五分 and 一点五十.
@@ -121,7 +119,7 @@ func (p phrase) isDecimalPoint(index int) bool {
 func (p phrase) chooseBuTone(index int) int {
 	previous, next := p.get(index-1), p.get(index+1)
 	// In 不去不去 the second 不 negates; it does not ask a question.
-	isQuestion := previous.character == next.character && next.Tone != 0 && p.get(index-2).character != '不'
+	isQuestion := previous.character == next.character && next.Tone != 0 && next.character != '得' && p.get(index-2).character != '不'
 	isTwoSyllableQuestion := previous.token.kind == tokenHan && previous.token != p[index].token && previous.token.key == next.token.key
 	switch {
 	case isQuestion || isTwoSyllableQuestion && previous.offset > 0:
@@ -132,10 +130,10 @@ func (p phrase) chooseBuTone(index int) int {
 	return 4
 }
 
-// isRepeatedVerb finds the second syllable of 想想 and 尝尝.
+// isRepeatedVerb finds the second syllable of 想想 and 散散步.
 func (p phrase) isRepeatedVerb(index int) bool {
 	syllable, previous := p[index], p.get(index-1)
-	return syllable.character == previous.character && syllable.token.classes&classVerb != 0 &&
-		utf8.RuneCountInString(syllable.token.key+previous.token.key) == 2 &&
-		!syllable.isOneOf("是有要会能在到来去") && p.get(index-2).character != syllable.character
+	isRepeated := syllable.character == previous.character && syllable.Base == previous.Base && p.get(index-2).character != syllable.character
+	return isRepeated && syllable.token != previous.token && previous.offset == 0 &&
+		syllable.token.classes&classVerb != 0 && !syllable.isOneOf("是有要会能在到来去花")
 }

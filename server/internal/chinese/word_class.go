@@ -36,11 +36,15 @@ var classesByTag = map[byte]wordClass{
 }
 
 // classifyWord combines jieba's single tag with what the word's first dictionary record shows.
-func classifyWord(tag, pinyin, meanings string) wordClass {
+func classifyWord(word, tag, pinyin, meanings string) wordClass {
 	classes := classHan
 	// jieba's "zg" marks characters that it did not classify.
 	if tag != "" && tag != "zg" {
 		classes |= classesByTag[tag[0]]
+	}
+	// jieba also tags words such as 大声 as numerals.
+	if !strings.ContainsAny(word, numerals+"两百千万亿几半多数") {
+		classes &^= classNumber
 	}
 	if strings.HasPrefix(meanings, "to ") {
 		classes = classes&^classNoun | classVerb
