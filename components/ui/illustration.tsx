@@ -7,6 +7,11 @@ import { useTheme } from '@/hooks/use-theme';
 
 export type IllustrationName = keyof typeof illustrations;
 
+/** A newer server can name a picture that this build does not have. */
+export function isIllustrationName(name: string): name is IllustrationName {
+  return Object.hasOwn(illustrations, name);
+}
+
 interface IllustrationProps {
   name: IllustrationName;
   size?: number;

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ExercisePrompt } from './exercise-prompt';
+import { EXERCISE_TYPES } from './exercise-types';
+import type { AnswerReviewProps, Exercise, ReviewedAnswer } from './types';
+
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { getScoreTone, spacing } from '@/constants/theme';
+import { isObjectiveType } from '@/utils/objective-scoring';
+
+const MISSING_ANSWER: ReviewedAnswer = {
+  response: { skipped: 'unanswered' },
+  state: 'scored',
+  autoScore: 0,
+  annotations: {},
+};
+
+function AnswerStatus({ answer }: { answer: ReviewedAnswer }) {
+  const { t } = useTranslation('exercise');
+  if (answer.state === 'error') {
+    return <Badge label={t('review.error')} tone="danger" icon="alert-circle" />;
+  }
+  if (answer.autoScore === undefined) {
+    return <Badge label={t('review.pending')} tone="info" icon="hourglass-outline" />;
+  }
+  const score = answer.autoScore;
+  return <Badge label={t('review.score', { score })} tone={getScoreTone(score)} />;
+}
+
+interface Props extends Pick<AnswerReviewProps, 'audience'> {
+  /** The exercise's index in the assignment, from 0. */
+  index: number;
+  exercise: Exercise;
+  answer?: ReviewedAnswer;
+}
+
+/** One exercise with its answer, score and explanation, for the student or the teacher. */
+export function AnswerReview({ index, exercise, answer = MISSING_ANSWER, audience }: Props) {
+  const { t } = useTranslation('exercise');
+  const Review = EXERCISE_TYPES[exercise.type]?.Review;
+  const { skipped } = answer.response;
+  const hasReview = !skipped || isObjectiveType(exercise.type);
+
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <Text variant="label" color="textSecondary" role="heading" style={styles.fill}>
+          {t('review.item', { number: index + 1, type: t(`types.${exercise.type}`) })}
+        </Text>
+        <AnswerStatus answer={answer} />
+      </View>
+      <ExercisePrompt exercise={exercise} isCompact isRevealed allowLookup />
+      {skipped && <Text color="textSecondary">{t(`review.skipped.${skipped}`)}</Text>}
+      {Review && hasReview && <Review exercise={exercise} answer={answer} audience={audience} />}
+      {exercise.explanation ? (
+        <View style={styles.explanation}>
+          <Icon name="bulb-outline" size={20} color="link" />
+          <Text style={styles.fill}>{exercise.explanation}</Text>
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  explanation: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+});

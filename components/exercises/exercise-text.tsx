@@ -1,0 +1,37 @@
+import type { Exercise } from './types';
+
+import { AnnotatedText, type AnnotatedTextProps } from '@/components/chinese/annotated-text';
+
+const SIZES = {
+  prompt: { size: 23, variant: 'prompt' },
+  sentence: { size: 30 },
+  passage: { size: 22 },
+  option: { size: 24, variant: 'rowTitle' },
+  tile: { size: 26, variant: 'rowTitle', align: 'center' },
+  body: { size: 20, variant: 'bodyStrong' },
+} as const satisfies Record<string, Partial<AnnotatedTextProps>>;
+
+interface ExerciseTextProps extends Pick<AnnotatedTextProps, 'text' | 'color' | 'marks'> {
+  exercise: Exercise;
+  size?: keyof typeof SIZES;
+  allowLookup?: boolean;
+}
+
+/** A string of `exercise`, with pinyin and word lookup unless the teacher has turned them off. */
+export function ExerciseText({
+  exercise,
+  size = 'body',
+  allowLookup,
+  ...props
+}: ExerciseTextProps) {
+  const { annotations, hidePinyin, disableLookup } = exercise;
+  return (
+    <AnnotatedText
+      {...SIZES[size]}
+      {...props}
+      words={Object.hasOwn(annotations, props.text) ? annotations[props.text] : undefined}
+      showPinyin={hidePinyin ? false : undefined}
+      allowLookup={Boolean(allowLookup) && !disableLookup}
+    />
+  );
+}

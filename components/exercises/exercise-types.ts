@@ -1,0 +1,15 @@
+import { ChoiceReview, ChoiceView } from './choice';
+import { MatchReview } from './match-review';
+import { MatchView } from './match-view';
+import { OrderReview } from './order-review';
+import { OrderView } from './order-view';
+import { TrueFalseReview, TrueFalseView } from './true-false';
+import type { Exercise, ExerciseTypeDefinition } from './types';
+
+/** Partial, because a newer server can send a type that this build does not know. */
+export const EXERCISE_TYPES: Partial<Record<Exercise['type'], ExerciseTypeDefinition>> = {
+  truefalse: { View: TrueFalseView, Review: TrueFalseReview },
+  choice: { View: ChoiceView, Review: ChoiceReview },
+  match: { View: MatchView, Review: MatchReview },
+  order: { View: OrderView, Review: OrderReview },
+};

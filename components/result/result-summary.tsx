@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { QueuedBadge } from '@/components/sync/queued-badge';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Mascot } from '@/components/ui/mascot';
+import { ScoreRing } from '@/components/ui/score-ring';
+import { Text } from '@/components/ui/text';
+import { getScoreTone, spacing } from '@/constants/theme';
+import { isMarking } from '@/hooks/use-submission';
+import { useIsQueueWaiting } from '@/hooks/use-sync';
+import type { SubmissionResult } from '@/services/sync/submission-result';
+import { FULL_SCORE } from '@/utils/objective-scoring';
+
+const STATE_TONES = {
+  in_progress: 'info',
+  submitted: 'info',
+  marking: 'info',
+  marked: 'success',
+  returned: 'success',
+  failed: 'danger',
+} as const;
+
+function useSummaryText({ submission, score, items }: SubmissionResult) {
+  const { t } = useTranslation('homework');
+  const isQueueWaiting = useIsQueueWaiting();
+  const total = items.length;
+  const countItems = (isCounted: (autoScore: number | undefined) => boolean) =>
+    items.filter(({ answer }) => isCounted(answer ? answer.autoScore : 0)).length;
+
+  function getTitle() {
+    if (score === FULL_SCORE) return t('result.titles.perfect');
+    if (score !== undefined) return t(`result.titles.${getScoreTone(score)}`);
+    if (!submission) return t('result.titles.saved');
+    return t(isMarking(submission) ? 'result.titles.marking' : 'result.titles.failed');
+  }
+
+  function getMessage() {
+    if (!submission) return t(isQueueWaiting ? 'result.queued' : 'result.sending');
+    if (submission.teacherScore !== undefined) return t('result.teacherScore');
+    if (submission.state === 'failed') return t('result.failed');
+    if (isMarking(submission)) {
+      const marked = countItems((autoScore) => autoScore !== undefined);
+      return t('result.markingProgress', { marked, total });
+    }
+    const correct = countItems((autoScore) => autoScore === FULL_SCORE);
+    return correct > 0 ? t('result.correctCount', { correct, total }) : t('result.readBelow');
+  }
+
+  return { title: getTitle(), message: getMessage() };
+}
+
+export function ResultSummary({ result }: { result: SubmissionResult }) {
+  const { t } = useTranslation('homework');
+  const { title, message } = useSummaryText(result);
+  const { submission, score } = result;
+
+  return (
+    <Card tone="panel">
+      <View style={styles.summary} testID="result-summary" aria-live="polite">
+        {score === undefined ? (
+          <Mascot pose={submission?.state === 'failed' ? 'sad' : 'think'} size={80} />
+        ) : (
+          <ScoreRing score={score} size={80} />
+        )}
+        <View style={styles.texts}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+          <View style={styles.badges}>
+            {submission ? (
+              <Badge label={t(`states.${submission.state}`)} tone={STATE_TONES[submission.state]} />
+            ) : (
+              <QueuedBadge />
+            )}
+            {submission?.isLate && <Badge label={t('late')} tone="warning" icon="time-outline" />}
+          </View>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+});

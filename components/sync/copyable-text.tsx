@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useDevice } from '@/contexts/device-context';
+import { showErrorToast, showToast } from '@/services/toast';
+
+export function CopyableText({ text }: { text: string }) {
+  const { t } = useTranslation(['homework', 'common']);
+  const { clipboard } = useDevice();
+
+  function copyText() {
+    clipboard.setText(text).then(() => showToast(t('common:copied')), showErrorToast);
+  }
+
+  return (
+    <Card tone="panel">
+      <Text selectable>{text}</Text>
+      <Button
+        label={t('refused.copy')}
+        icon="copy-outline"
+        variant="secondary"
+        size="small"
+        onPress={copyText}
+      />
+    </Card>
+  );
+}

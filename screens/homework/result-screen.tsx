@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { PinyinToggle } from '@/components/chinese/pinyin-toggle';
+import { AnswerReview } from '@/components/exercises/answer-review';
+import { ResultSummary } from '@/components/result/result-summary';
+import { RetryMarkingButton } from '@/components/result/retry-marking-button';
+import { TeacherComment } from '@/components/result/teacher-comment';
+import { RefusalDetails } from '@/components/sync/refusal-details';
+import { Button } from '@/components/ui/button';
+import { List } from '@/components/ui/list';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { Skeleton } from '@/components/ui/skeleton';
+import { EmptyState } from '@/components/ui/states';
+import { useSubmissionResult } from '@/hooks/use-submission';
+import type { ScreenProps } from '@/navigation/types';
+
+function ResultSkeleton() {
+  return [112, 180, 180].map((height, index) => (
+    <Skeleton key={index} width="100%" height={height} />
+  ));
+}
+
+export function ResultScreen({ route, navigation }: ScreenProps<'Result'>) {
+  const { t } = useTranslation(['homework', 'common']);
+  const { query, result, refusal } = useSubmissionResult(route.params.submissionId);
+  const doneButton = (
+    <Button label={t('common:actions.done')} onPress={() => navigation.goBack()} />
+  );
+
+  if (!result) {
+    return (
+      <Screen title={refusal?.title ?? t('result.title')} footer={refusal && doneButton}>
+        {refusal ? (
+          <RefusalDetails refusal={refusal} />
+        ) : (
+          <QueryState query={query} skeleton={<ResultSkeleton />}>
+            {() =>
+              query.isFetching ? (
+                <ResultSkeleton />
+              ) : (
+                <EmptyState pose="think" title={t('result.notHandedIn')} />
+              )
+            }
+          </QueryState>
+        )}
+      </Screen>
+    );
+  }
+
+  const { submission } = result;
+  const isFailed = submission?.state === 'failed';
+  return (
+    <Screen
+      title={result.title}
+      scroll={false}
+      headerEnd={<PinyinToggle />}
+      footer={isFailed ? <RetryMarkingButton submission={submission} /> : doneButton}
+    >
+      <List
+        data={result.items}
+        keyExtractor={({ exercise }) => exercise.id}
+        renderItem={({ item, index }) => (
+          <AnswerReview key={item.exercise.id} index={index} audience="student" {...item} />
+        )}
+        header={
+          <>
+            <ResultSummary result={result} />
+            {submission && <TeacherComment submission={submission} />}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
