@@ -22,6 +22,7 @@ const day = 24 * time.Hour
 var steps = []func(s *seeder){
 	seedSchool,
 	seedLessons,
+	seedOpenAnswers,
 }
 
 // seeder is the state that the steps share. Its methods panic with a seedError, which

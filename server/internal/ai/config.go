@@ -20,7 +20,7 @@ type Config struct {
 	Transcription  Endpoint      `envPrefix:"AI_TRANSCRIPTION_"`
 	Synthesis      Endpoint      `envPrefix:"AI_SYNTHESIS_"`
 	SynthesisVoice string        `env:"AI_SYNTHESIS_VOICE"`
-	Timeout        time.Duration `env:"AI_TIMEOUT" envDefault:"60s"`
+	Timeout        time.Duration `env:"AI_TIMEOUT" envDefault:"90s"`
 }
 
 // IsConfigured reports whether the operator set any part of the endpoint.

@@ -4,11 +4,15 @@ import (
 	"embed"
 	"encoding/json"
 	"fmt"
+	"strings"
+	"text/template"
 
 	"github.com/openai/openai-go/v3"
 	"github.com/openai/openai-go/v3/shared"
 	"golang.org/x/text/language"
 	"golang.org/x/text/language/display"
+
+	"tongzhuo/server/internal/model"
 )
 
 // commonPrompt holds the rules that precede every task.
@@ -17,12 +21,20 @@ const commonPrompt = "common"
 //go:embed prompts/*.txt
 var promptFiles embed.FS
 
+// prompts are templates only so that one file can include another; they are given no data.
+var prompts = template.Must(template.ParseFS(promptFiles, "prompts/*.txt"))
+
 // Learner is all that the provider is told about a user.
 type Learner struct {
 	// Level is 1 to 6, or 0 when the learner has not been placed.
 	Level int
 	// Language is the BCP 47 tag of the interface language.
 	Language string
+}
+
+// NewLearner returns the level and interface language of user.
+func NewLearner(user *model.User) Learner {
+	return Learner{Level: model.FromNullable(user.Level), Language: string(user.UILanguage)}
 }
 
 // Request is one task for the chat model.
@@ -67,15 +79,15 @@ func (c *Client) buildChatParams(request Request) (openai.ChatCompletionNewParam
 }
 
 func buildInstructions(prompt string) (string, error) {
-	common, err := promptFiles.ReadFile("prompts/" + commonPrompt + ".txt")
-	if err != nil {
-		return "", fmt.Errorf("read common prompt: %w", err)
+	var instructions strings.Builder
+	fmt.Fprintf(&instructions, "Task: %s\n", prompt)
+	for _, name := range []string{commonPrompt, prompt} {
+		instructions.WriteString("\n")
+		if err := prompts.ExecuteTemplate(&instructions, name+".txt", nil); err != nil {
+			return "", fmt.Errorf("render prompt %q: %w", name, err)
+		}
 	}
-	task, err := promptFiles.ReadFile("prompts/" + prompt + ".txt")
-	if err != nil {
-		return "", fmt.Errorf("read prompt %q: %w", prompt, err)
-	}
-	return fmt.Sprintf("Task: %s\n\n%s\n%s", prompt, common, task), nil
+	return instructions.String(), nil
 }
 
 // getLanguageName returns the English name of tag, or "English" for an unknown tag.

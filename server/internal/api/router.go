@@ -56,6 +56,7 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 
 // registerRawRoutes adds the operations that openapi.yaml tags as raw.
 func (s *Server) registerRawRoutes(routes gin.IRoutes) {
+	routes.GET("/events", s.streamEvents)
 	routes.PUT("/files/:id", s.handleRaw(s.uploadFile))
 	routes.GET(storage.MediaPrefix+"/:name", s.handleRaw(s.requireSignature),
 		static.Serve(storage.MediaPrefix, static.LocalFile(s.Files.Directory(), false)), s.handleRaw(reportMissingFile))

@@ -7,7 +7,9 @@ import (
 	"tongzhuo/server/internal/assignment"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/events"
 	"tongzhuo/server/internal/exercise"
+	"tongzhuo/server/internal/marking"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
 )
@@ -20,7 +22,9 @@ type Server struct {
 	Accounts    *account.Service
 	Assignments *assignment.Service
 	Classes     *classroom.Service
+	Events      *events.Bus
 	Files       *storage.Store
 	Library     *exercise.Library
+	Marking     *marking.Service
 	Submissions *submission.Service
 }

@@ -16,6 +16,7 @@ import (
 	"gorm.io/gorm"
 
 	"tongzhuo/server/internal/ai"
+	"tongzhuo/server/internal/aiquota"
 	"tongzhuo/server/internal/api"
 	"tongzhuo/server/internal/config"
 	"tongzhuo/server/internal/database"
@@ -39,6 +40,7 @@ type App struct {
 	Redis    *redis.Client
 	Events   *events.Bus
 	AI       *ai.Client
+	AIQuota  *aiquota.Quota
 	Services *api.Server
 	Handler  http.Handler
 

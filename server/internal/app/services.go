@@ -4,11 +4,13 @@ import (
 	"fmt"
 
 	"tongzhuo/server/internal/account"
+	"tongzhuo/server/internal/aiquota"
 	"tongzhuo/server/internal/api"
 	"tongzhuo/server/internal/assignment"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/exercise"
+	"tongzhuo/server/internal/marking"
 	"tongzhuo/server/internal/ratelimit"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
@@ -25,13 +27,25 @@ func (a *App) buildServices(options Options) error {
 		return err
 	}
 	limiter := ratelimit.New(a.Redis, config.RedisPrefix, options.Logger)
+	a.AIQuota = aiquota.New(a.DB, config.AIQuota, now, options.Logger)
 
-	services := &api.Server{Logger: options.Logger, Info: contract.ServerInfo{SampleAi: options.IsSampleAI}, Files: files}
+	services := &api.Server{Logger: options.Logger, Info: contract.ServerInfo{SampleAi: options.IsSampleAI}, Files: files, Events: a.Events}
 	services.Accounts = account.NewService(a.DB, limiter, passwords, config.SecretKey, now)
 	services.Classes = classroom.NewService(a.DB, limiter, now)
 	services.Library = exercise.NewLibrary(a.DB, files)
 	services.Submissions = submission.NewService(a.DB, files, a.Events, now)
 	services.Assignments = assignment.NewService(a.DB, files, services.Submissions, a.Events)
+	services.Marking = marking.NewService(a.AI, a.AIQuota)
+
+	worker, err := marking.NewWorker(marking.WorkerOptions{
+		Config: config.Marking, DB: a.DB, Redis: a.Redis, Queue: config.RedisPrefix + ":marking",
+		Markers: marking.NewTextMarkers(a.AI), Results: services.Submissions, Logger: options.Logger,
+	})
+	if err != nil {
+		return err
+	}
+	services.Submissions.AddPendingListener(worker.Enqueue)
+	a.workers = append(a.workers, worker.Run)
 
 	a.Services = services
 	return nil

@@ -7,6 +7,8 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"tongzhuo/server/internal/ai"
+	"tongzhuo/server/internal/aiquota"
+	"tongzhuo/server/internal/marking"
 )
 
 const minSecretLength = 32
@@ -23,7 +25,9 @@ type Config struct {
 	TrustedProxies   []string `env:"TRUSTED_PROXIES"`
 	CORSOrigins      []string `env:"CORS_ORIGINS"`
 
-	AI ai.Config
+	AI      ai.Config
+	AIQuota aiquota.Config
+	Marking marking.Config
 }
 
 // Parse builds a Config from environment, a map of variable names to values.

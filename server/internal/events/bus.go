@@ -35,6 +35,12 @@ const (
 	HandedIn     Type = "handed_in"
 )
 
+// The types that a connection sends on its own; they are never published.
+const (
+	Ready     Type = "ready"
+	Heartbeat Type = "heartbeat"
+)
+
 // Event identifies the resources that changed. An identifier that does not apply is uuid.Nil.
 type Event struct {
 	Type         Type      `json:"type"`

@@ -1,9 +1,7 @@
 package events_test
 
 import (
-	"cmp"
 	"log/slog"
-	"os"
 	"testing"
 	"time"
 
@@ -13,11 +11,12 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tongzhuo/server/internal/events"
+	"tongzhuo/server/test/testdb"
 )
 
 func openBus(t *testing.T, channelPrefix string) *events.Bus {
 	t.Helper()
-	options, err := redis.ParseURL(cmp.Or(os.Getenv("TEST_REDIS_URL"), "redis://localhost:6379"))
+	options, err := redis.ParseURL(testdb.GetRedisURL())
 	require.NoError(t, err)
 	client := redis.NewClient(options)
 	t.Cleanup(func() { _ = client.Close() })

@@ -44,7 +44,7 @@ func (s *Service) PresentAnswer(submission model.Submission, answer model.Answer
 		AutoScore:    answer.AutoScore,
 		Feedback:     answer.Feedback,
 		State:        answer.State,
-		Annotations:  annotateAnswer(answer),
+		Annotations:  AnnotateAnswer(answer),
 	}
 	presented.Response.Turns = slices.Clone(answer.Response.Turns)
 	for index := range presented.Response.Turns {
@@ -57,7 +57,8 @@ func (s *Service) PresentAnswer(submission model.Submission, answer model.Answer
 	return presented
 }
 
-func annotateAnswer(answer model.Answer) contract.Annotations {
+// AnnotateAnswer returns the words and pinyin of the Chinese in an answer's turns and feedback.
+func AnnotateAnswer(answer model.Answer) contract.Annotations {
 	annotations := contract.Annotations{}
 	for _, turn := range answer.Response.Turns {
 		annotations.Add(turn.Text)

@@ -69,7 +69,9 @@ func StartWith(t testing.TB, options Options) *App {
 	require.NoError(t, err)
 
 	started := &App{t: t, Provider: fakeprovider.Start(t)}
-	settings.AI = started.Provider.Config()
+	providerConfig := started.Provider.Config()
+	providerConfig.Timeout = settings.AI.Timeout
+	settings.AI = providerConfig
 	started.Config = settings
 	started.App, err = app.New(t.Context(), app.Options{
 		Config: settings, Logger: slog.New(slog.NewTextHandler(&started.logs, nil)), Now: started.Now, PasswordCost: bcrypt.MinCost,
