@@ -1,6 +1,6 @@
 import { getActionFromState, getStateFromPath } from '@react-navigation/native';
-import * as Linking from 'expo-linking';
 import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 
 import { useDevice } from '@/contexts/device-context';
 import type { Profile } from '@/services/session-storage';

@@ -1,13 +1,8 @@
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { RootNavigator } from '@/navigation/root-navigator';
 
 import { renderInApp, type RenderOptions } from './render';
-
-jest.mock('expo-linking', () => ({
-  getInitialURL: jest.fn(),
-  addEventListener: () => ({ remove: jest.fn() }),
-}));
 
 /** Renders the whole app, opened at the deep link `path` if one is given. */
 export function renderApp({ path, ...options }: RenderOptions & { path?: string } = {}) {

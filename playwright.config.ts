@@ -1,0 +1,59 @@
+import { defineConfig } from '@playwright/test';
+
+import { API_PORT, API_URL, APP_URL, METRO_PORT } from './e2e/support/environment';
+
+const scratchName = `tongzhuo_e2e_${API_PORT}`;
+const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432');
+databaseUrl.pathname = scratchName;
+
+const serverOptions = {
+  reuseExistingServer: !process.env.CI,
+  timeout: 300_000,
+  gracefulShutdown: { signal: 'SIGINT', timeout: 5_000 },
+} as const;
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/warm-bundle.ts',
+  fullyParallel: true,
+  workers: Number(process.env.E2E_WORKERS ?? 1),
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: APP_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    permissions: ['clipboard-read', 'clipboard-write'],
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+      args: ['--use-fake-device-for-media-stream'],
+    },
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.capture.ts' },
+  ],
+  webServer: [
+    {
+      ...serverOptions,
+      command: 'npm run dev:server',
+      url: `${API_URL}/info`,
+      env: {
+        PORT: API_PORT,
+        DATABASE_URL: databaseUrl.href,
+        RESET_DATABASE: 'true',
+        FILE_DIRECTORY: `.data/${scratchName}`,
+      },
+    },
+    {
+      ...serverOptions,
+      command: 'npm run dev:app -- --max-workers 1',
+      url: `${APP_URL}/status`,
+      env: { PORT: API_PORT, METRO_PORT, BROWSER: 'none' },
+    },
+  ],
+});
