@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useMediaUri } from './use-media-uri';
 import { usePlayback } from './use-playback';
 
 import type { PlaybackOptions } from '@/services/device/types';
@@ -17,7 +18,7 @@ export interface AudioToggleOptions extends Omit<PlaybackOptions, 'range'> {
 
 /** The state and action of a control that plays one sound. */
 export function useAudioToggle({ url, text, autoPlay, onEnded, ...options }: AudioToggleOptions) {
-  const uri = url;
+  const uri = useMediaUri(url);
   const { isPlaying, play, stop } = usePlayback();
 
   async function start(overrides?: PlaybackOptions) {

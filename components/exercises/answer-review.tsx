@@ -44,6 +44,9 @@ export function AnswerReview({ index, exercise, answer = MISSING_ANSWER, audienc
   const Review = EXERCISE_TYPES[exercise.type]?.Review;
   const { skipped } = answer.response;
   const hasReview = !skipped || isObjectiveType(exercise.type);
+  // A speech result shows the reference text itself, with its marks.
+  const isTextMarked = answer.feedback?.speech?.text === exercise.referenceText;
+  const promptExercise = isTextMarked ? { ...exercise, referenceText: undefined } : exercise;
 
   return (
     <Card>
@@ -53,7 +56,7 @@ export function AnswerReview({ index, exercise, answer = MISSING_ANSWER, audienc
         </Text>
         <AnswerStatus answer={answer} />
       </View>
-      <ExercisePrompt exercise={exercise} isCompact isRevealed allowLookup />
+      <ExercisePrompt exercise={promptExercise} isCompact isRevealed allowLookup />
       {skipped && <Text color="textSecondary">{t(`review.skipped.${skipped}`)}</Text>}
       {Review && hasReview && <Review exercise={exercise} answer={answer} audience={audience} />}
       {exercise.explanation ? (

@@ -6,10 +6,14 @@ import { OrderView } from './order-view';
 import { TrueFalseReview, TrueFalseView } from './true-false';
 import type { Exercise, ExerciseTypeDefinition } from './types';
 
+import { SpeakingView } from '@/components/speaking/speaking-view';
+import { SpeechReview } from '@/components/speaking/speech-review';
+
 /** Partial, because a newer server can send a type that this build does not know. */
 export const EXERCISE_TYPES: Partial<Record<Exercise['type'], ExerciseTypeDefinition>> = {
   truefalse: { View: TrueFalseView, Review: TrueFalseReview },
   choice: { View: ChoiceView, Review: ChoiceReview },
   match: { View: MatchView, Review: MatchReview },
   order: { View: OrderView, Review: OrderReview },
+  speaking: { View: SpeakingView, Review: SpeechReview },
 };

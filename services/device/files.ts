@@ -65,6 +65,8 @@ export const files: FileStore = {
 
   // expo/fetch rejects React Native's `{ uri }` parts and reads a `File` directly.
   async getUploadPart(uri) {
-    return new File(uri);
+    const file = new File(uri);
+    if (!file.exists) throw new Error(`File ${uri} does not exist`);
+    return file;
   },
 };

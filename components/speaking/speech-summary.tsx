@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { ScoreRing } from '@/components/ui/score-ring';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import type { Schemas } from '@/services/api/client';
+import { GOOD_THRESHOLD, listProblems, PROBLEM_THRESHOLD } from '@/utils/speech-problems';
+
+const EXCELLENT_THRESHOLD = 90;
+const PROBLEM_KINDS = ['skipped', 'tone', 'initial', 'final', 'pause'] as const;
+
+/** A high mean does not earn praise while a syllable is wrong. */
+function selectVerdict(overall: number, worstScore: number) {
+  if (overall < PROBLEM_THRESHOLD) return 'low';
+  if (overall < GOOD_THRESHOLD || worstScore < PROBLEM_THRESHOLD) return 'close';
+  return overall < EXCELLENT_THRESHOLD ? 'good' : 'excellent';
+}
+
+/** The overall score with a count of what to work on. Screen readers announce it. */
+export function SpeechSummary({ result }: { result: Schemas['SpeechResult'] }) {
+  const { t } = useTranslation(['speaking', 'common']);
+  const problems = listProblems(result.syllables);
+  const items = PROBLEM_KINDS.flatMap((kind) => {
+    const count = problems.filter((problem) => problem.kind === kind).length;
+    return count > 0 ? t(`summary.${kind}`, { count }) : [];
+  }).join(t('summary.separator'));
+  const verdict = t(`verdict.${selectVerdict(result.overall, problems[0]?.score ?? 100)}`);
+  const detail = items ? t('summary.toWorkOn', { items }) : t('summary.clean');
+
+  const announcement = `${t('common:scoreOutOf100', { score: result.overall })}. ${detail}`;
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  return (
+    <View style={styles.summary}>
+      <ScoreRing score={result.overall} />
+      <View style={styles.texts}>
+        <Text role="heading" variant="prompt">
+          {verdict}
+        </Text>
+        <Text color="textSecondary">{detail}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flex: 1 },
+});

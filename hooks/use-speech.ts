@@ -1,0 +1,53 @@
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+
+import { useDevice } from '@/contexts/device-context';
+import { api, createFetch, unwrap, type Schemas } from '@/services/api/client';
+import { buildUploadOptions, uploadFile } from '@/services/api/upload-file';
+import type { FileStore } from '@/services/device/types';
+
+const SYNTHESIS_TIMEOUT_MS = 90_000;
+
+export interface SpeechTarget {
+  mode: Schemas['SpeakingMode'];
+  text?: string;
+  /** Pinyin that overrides the server's reading, by code point index in `text`. */
+  readings?: Record<number, string>;
+}
+
+export async function scoreSpeech(
+  files: FileStore,
+  audioUri: string,
+  { mode, text = '', readings = {} }: SpeechTarget,
+  signal?: AbortSignal,
+) {
+  const fields = { mode, text, readings: JSON.stringify(readings), file: audioUri };
+  const options = await buildUploadOptions(files, fields);
+  return unwrap(api.POST('/ai/speech', { ...options, signal }));
+}
+
+/** Scores the recording at `audioUri`. Offline, it waits and resumes by itself. */
+export function useSpeechResult(audioUri: string | undefined, target: SpeechTarget | undefined) {
+  const { files } = useDevice();
+  return useQuery({
+    queryKey: ['speech', audioUri, target],
+    queryFn:
+      audioUri && target ? ({ signal }) => scoreSpeech(files, audioUri, target, signal) : skipToken,
+    networkMode: 'online',
+    staleTime: Infinity,
+    retry: false,
+    refetchOnWindowFocus: false,
+    meta: { persist: false },
+  });
+}
+
+export function useUploadRecording() {
+  const { files } = useDevice();
+  return useMutation({ mutationFn: (uri: string) => uploadFile(files, 'audio', uri) });
+}
+
+export function useSynthesizeSpeech() {
+  const fetch = createFetch({ timeoutMs: SYNTHESIS_TIMEOUT_MS });
+  return useMutation({
+    mutationFn: (text: string) => unwrap(api.POST('/ai/synthesis', { body: { text }, fetch })),
+  });
+}
