@@ -23,6 +23,7 @@ var steps = []func(s *seeder){
 	seedSchool,
 	seedLessons,
 	seedOpenAnswers,
+	seedWordListDraft,
 }
 
 // seeder is the state that the steps share. Its methods panic with a seedError, which

@@ -58,6 +58,7 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 func (s *Server) registerRawRoutes(routes gin.IRoutes) {
 	routes.GET("/events", s.streamEvents)
 	routes.PUT("/files/:id", s.handleRaw(s.uploadFile))
+	routes.POST("/word-lists/file", s.handleRaw(s.parseWordListFile))
 	routes.GET(storage.MediaPrefix+"/:name", s.handleRaw(s.requireSignature),
 		static.Serve(storage.MediaPrefix, static.LocalFile(s.Files.Directory(), false)), s.handleRaw(reportMissingFile))
 }

@@ -5,6 +5,7 @@ import (
 
 	"tongzhuo/server/internal/account"
 	"tongzhuo/server/internal/assignment"
+	"tongzhuo/server/internal/authoring"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/events"
@@ -21,6 +22,7 @@ type Server struct {
 
 	Accounts    *account.Service
 	Assignments *assignment.Service
+	Authoring   *authoring.Service
 	Classes     *classroom.Service
 	Events      *events.Bus
 	Files       *storage.Store

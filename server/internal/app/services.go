@@ -7,6 +7,7 @@ import (
 	"tongzhuo/server/internal/aiquota"
 	"tongzhuo/server/internal/api"
 	"tongzhuo/server/internal/assignment"
+	"tongzhuo/server/internal/authoring"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/exercise"
@@ -46,6 +47,8 @@ func (a *App) buildServices(options Options) error {
 	}
 	services.Submissions.AddPendingListener(worker.Enqueue)
 	a.workers = append(a.workers, worker.Run)
+
+	services.Authoring = authoring.NewService(a.DB, services.Assignments, a.AI, a.AIQuota)
 
 	a.Services = services
 	return nil
