@@ -2,3 +2,4 @@ export * from './account';
 export * from './auth';
 export * from './homework';
 export * from './speaking';
+export * from './teaching';

@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Button, ButtonRow } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
+import { useDevice } from '@/contexts/device-context';
+import { useTheme } from '@/hooks/use-theme';
+import { showErrorToast, showToast } from '@/services/toast';
+import { buildJoinLink } from '@/utils/join-code';
+
+const QR_SIZE = 232;
+
+export function JoinCodeCard({ className, code }: { className: string; code: string }) {
+  const { t } = useTranslation(['teaching', 'common']);
+  const { colors } = useTheme();
+  const { clipboard, sharing } = useDevice();
+  const [isQrVisible, setIsQrVisible] = useState(false);
+  const link = buildJoinLink(code);
+
+  const copyCode = () =>
+    void clipboard.setText(code).then(() => showToast(t('joinCode.copied')), showErrorToast);
+  const shareCode = () =>
+    void sharing
+      .shareText(t('joinCode.invitation', { className, code, link }))
+      .catch(showErrorToast);
+
+  return (
+    <>
+      <Card tone="primary">
+        <Text variant="label">{t('joinCode.label')}</Text>
+        <View style={styles.line}>
+          <Pressable
+            role="button"
+            testID="join-code"
+            aria-label={t('joinCode.copyLabel', { code: [...code].join(' ') })}
+            onPress={copyCode}
+            style={({ pressed }) => [styles.code, pressed && styles.pressed]}
+          >
+            {[...code].map((character, index) => (
+              <View
+                key={index}
+                style={[styles.tile, { backgroundColor: colors.paper, borderColor: colors.ink }]}
+              >
+                <Text variant="heading" color="ink" maxFontSizeMultiplier={1.2}>
+                  {character}
+                </Text>
+              </View>
+            ))}
+          </Pressable>
+          <View style={styles.buttons}>
+            <IconButton
+              icon="qr-code"
+              size={40}
+              label={t('joinCode.showQr')}
+              onPress={() => setIsQrVisible(true)}
+            />
+            <IconButton
+              icon="share-outline"
+              size={40}
+              label={t('joinCode.share')}
+              onPress={shareCode}
+            />
+          </View>
+        </View>
+      </Card>
+      <Sheet
+        visible={isQrVisible}
+        title={className}
+        onClose={() => setIsQrVisible(false)}
+        footer={
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="copy-outline"
+              label={t('common:actions.copy')}
+              onPress={copyCode}
+            />
+            <Button icon="share-outline" label={t('common:actions.share')} onPress={shareCode} />
+          </ButtonRow>
+        }
+      >
+        <View
+          role="img"
+          aria-label={t('joinCode.qrLabel')}
+          style={[styles.qr, { backgroundColor: colors.paper, borderColor: colors.outline }]}
+        >
+          <QRCode value={link} size={QR_SIZE} color={colors.ink} backgroundColor={colors.paper} />
+        </View>
+        <Text variant="display" align="center" style={styles.largeCode}>
+          {code}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t('joinCode.qrHint')}
+        </Text>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The code is typed left to right in every language.
+  code: { flexGrow: 1, flexBasis: 200, flexDirection: 'row', direction: 'ltr', gap: spacing.xs },
+  pressed: { opacity: 0.7 },
+  tile: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: radius.badge,
+  },
+  buttons: { flexDirection: 'row', gap: spacing.xs },
+  qr: {
+    alignSelf: 'center',
+    padding: spacing.xl,
+    borderWidth: OUTLINE_WIDTH,
+    borderRadius: radius.control,
+  },
+  largeCode: { letterSpacing: 6 },
+});
