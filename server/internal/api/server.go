@@ -13,6 +13,7 @@ import (
 	"tongzhuo/server/internal/marking"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
+	"tongzhuo/server/internal/vocabulary"
 )
 
 // Server implements the operations of openapi.yaml on the feature services.
@@ -29,4 +30,5 @@ type Server struct {
 	Library     *exercise.Library
 	Marking     *marking.Service
 	Submissions *submission.Service
+	Vocabulary  *vocabulary.Service
 }

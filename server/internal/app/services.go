@@ -15,6 +15,7 @@ import (
 	"tongzhuo/server/internal/ratelimit"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
+	"tongzhuo/server/internal/vocabulary"
 )
 
 func (a *App) buildServices(options Options) error {
@@ -34,6 +35,7 @@ func (a *App) buildServices(options Options) error {
 	services.Accounts = account.NewService(a.DB, limiter, passwords, config.SecretKey, now)
 	services.Classes = classroom.NewService(a.DB, limiter, now)
 	services.Library = exercise.NewLibrary(a.DB, files)
+	services.Vocabulary = vocabulary.NewService(a.DB, a.AI, limiter, now)
 	services.Submissions = submission.NewService(a.DB, files, a.Events, now)
 	services.Assignments = assignment.NewService(a.DB, files, services.Submissions, a.Events)
 	services.Marking = marking.NewService(a.AI, a.AIQuota)
