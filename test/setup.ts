@@ -1,3 +1,7 @@
+import { FakeWebSocket } from './fake-web-socket';
+
+FakeWebSocket.install();
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

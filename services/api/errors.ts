@@ -1,4 +1,5 @@
-import { i18n, NAMESPACES } from '@/services/i18n';
+import { getFormatters } from '@/services/formatters';
+import { i18n, NAMESPACES, resolveLanguage } from '@/services/i18n';
 
 import type { components } from './schema';
 
@@ -41,6 +42,10 @@ function findTranslation(key: string): string | undefined {
 export function translateError(error: unknown): string {
   if (!(error instanceof ApiError)) return i18n.t('errors.unexpected');
   const sentence = findTranslation(`errors.${error.code}`);
+  if (sentence && error.retryAt) {
+    const { formatDateTime } = getFormatters(resolveLanguage(i18n.language));
+    return sentence.replace('{{retryAt}}', formatDateTime(error.retryAt));
+  }
   if (sentence) return sentence;
   return error.status >= 500 ? i18n.t('errors.internal') : error.message;
 }

@@ -3,5 +3,7 @@ export const homeworkKeys = {
   all: ['assignments'] as const,
   list: ['assignments', 'list'] as const,
   assignment: (assignmentId: string) => ['assignments', assignmentId] as const,
+  /** A prefix of every submission's key. */
+  submissions: ['submissions'] as const,
   submission: (submissionId: string) => ['submissions', submissionId] as const,
 };

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChatComposer } from '@/components/chat/chat-composer';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { MAX_STUDENT_TURNS, MAX_TURN_LENGTH, type Dialogue } from '@/hooks/use-dialogue';
+import { useIsOnline } from '@/hooks/use-sync';
+
+export function DialogueComposer({ dialogue }: { dialogue: Dialogue }) {
+  const { t } = useTranslation('marking');
+  const isOnline = useIsOnline();
+  const { studentTurnCount, isAwaitingReply, hint } = dialogue;
+  const canTakeTurn = isOnline && !isAwaitingReply;
+  const turnNumber = isAwaitingReply ? studentTurnCount : studentTurnCount + 1;
+
+  return (
+    <>
+      <View style={styles.toolbar}>
+        <Text variant="captionStrong" color="textSecondary" style={styles.turnCount}>
+          {t('dialogue.turnCount', { number: turnNumber, total: MAX_STUDENT_TURNS })}
+        </Text>
+        <Button
+          label={t('dialogue.hint')}
+          icon="bulb-outline"
+          variant="secondary"
+          size="small"
+          loading={hint.isPending}
+          disabled={!canTakeTurn || hint.isSuccess}
+          onPress={dialogue.requestHint}
+        />
+        <Button
+          label={t('dialogue.end')}
+          variant="secondary"
+          size="small"
+          disabled={studentTurnCount === 0}
+          onPress={dialogue.end}
+        />
+      </View>
+      <ChatComposer
+        label={t('dialogue.label')}
+        placeholder={t('dialogue.placeholder')}
+        value={dialogue.input}
+        onChangeText={dialogue.setInput}
+        maxCharacters={MAX_TURN_LENGTH}
+        isSendDisabled={!canTakeTurn}
+        onSend={(text) => dialogue.sendTurn({ text })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  turnCount: { flexGrow: 1 },
+});
