@@ -717,7 +717,6 @@ paths:
   /ai/synthesis:
     post:
       operationId: synthesizeSpeech
-      tags: [raw]
       summary: Returns synthesized audio for use as `promptAudioId`; a repeated text is served from the cache
       x-role: teacher
       requestBody:

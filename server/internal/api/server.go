@@ -13,6 +13,7 @@ import (
 	"tongzhuo/server/internal/marking"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
+	"tongzhuo/server/internal/synthesis"
 	"tongzhuo/server/internal/vocabulary"
 )
 
@@ -31,4 +32,5 @@ type Server struct {
 	Marking     *marking.Service
 	Submissions *submission.Service
 	Vocabulary  *vocabulary.Service
+	Synthesis   *synthesis.Service
 }

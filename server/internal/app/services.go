@@ -15,6 +15,7 @@ import (
 	"tongzhuo/server/internal/ratelimit"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
+	"tongzhuo/server/internal/synthesis"
 	"tongzhuo/server/internal/vocabulary"
 )
 
@@ -39,6 +40,7 @@ func (a *App) buildServices(options Options) error {
 	services.Submissions = submission.NewService(a.DB, files, a.Events, now)
 	services.Assignments = assignment.NewService(a.DB, files, services.Submissions, a.Events)
 	services.Marking = marking.NewService(a.AI, a.AIQuota)
+	services.Synthesis = synthesis.NewService(a.DB, a.AI, config.AI, files, a.AIQuota)
 
 	worker, err := marking.NewWorker(marking.WorkerOptions{
 		Config: config.Marking, DB: a.DB, Redis: a.Redis, Queue: config.RedisPrefix + ":marking",

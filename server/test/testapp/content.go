@@ -2,13 +2,13 @@ package testapp
 
 import (
 	"bytes"
-	"encoding/binary"
 	"image"
 	"image/png"
 	"math"
 	"time"
 
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/speech"
 )
 
 // CompositionText is a valid composition of three sentences.
@@ -53,17 +53,10 @@ func BuildPNG(width, height int) []byte {
 
 // BuildWAV returns a mono 16 kHz recording of a 220 Hz tone.
 func BuildWAV(duration time.Duration) []byte {
-	const sampleRate, bytesPerSample = 16000, 2
-	sampleCount := int(duration.Seconds() * sampleRate)
-	order := binary.LittleEndian
-	data := order.AppendUint32([]byte("RIFF"), uint32(36+sampleCount*bytesPerSample))
-	data = order.AppendUint32(append(data, "WAVEfmt "...), 16)
-	data = order.AppendUint16(order.AppendUint16(data, 1), 1) // PCM, one channel
-	data = order.AppendUint32(order.AppendUint32(data, sampleRate), sampleRate*bytesPerSample)
-	data = order.AppendUint16(order.AppendUint16(data, bytesPerSample), 8*bytesPerSample)
-	data = order.AppendUint32(append(data, "data"...), uint32(sampleCount*bytesPerSample))
-	for index := range sampleCount {
-		data = order.AppendUint16(data, uint16(int16(8000*math.Sin(2*math.Pi*220*float64(index)/sampleRate))))
+	const sampleRate = 16000
+	samples := make([]float32, int(duration.Seconds()*sampleRate))
+	for index := range samples {
+		samples[index] = float32(0.25 * math.Sin(2*math.Pi*220*float64(index)/sampleRate))
 	}
-	return data
+	return speech.EncodeWAV(speech.Audio{Samples: samples})
 }
