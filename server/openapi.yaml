@@ -688,6 +688,88 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/LiveEvent'}
         default: {$ref: '#/components/responses/Failure'}
+  /ai/placement:
+    get:
+      operationId: getPlacement
+      summary: Returns the caller's placement state and newest ability report
+      x-role: student
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Placement'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: startPlacement
+      summary: Starts a placement assessment, or returns the one that has no report yet
+      description: Within 7 days of the last one it answers 409 `retake_too_soon`, with `retryAt`.
+      x-role: student
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PlacementAttempt'}
+        default: {$ref: '#/components/responses/Failure'}
+  /ai/placement/{id}/report:
+    put:
+      operationId: ensureAbilityReport
+      summary: Returns the ability report of a placement submission, and writes it on the first call
+      description: >-
+        Writing the report sets the profile's level. Until the submission is marked it answers 409 `not_marked`. A provider failure stores nothing, so the call can be repeated.
+      x-role: student
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AbilityReportDetail'}
+        default: {$ref: '#/components/responses/Failure'}
+  /me/starting-level:
+    put:
+      operationId: setStartingLevel
+      summary: Sets the level of a student who has no ability report
+      description: With a report it answers 409 `already_placed`.
+      x-role: student
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/StartingLevel'}
+      responses:
+        '204': {description: Done}
+        default: {$ref: '#/components/responses/Failure'}
+  /ai/practice:
+    get:
+      operationId: getPracticeOverview
+      summary: Returns the caller's unfinished practice set
+      x-role: student
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PracticeOverview'}
+        default: {$ref: '#/components/responses/Failure'}
+    post:
+      operationId: startPractice
+      summary: Creates a practice submission with exercises at the caller's level
+      x-role: student
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PracticeRequest'}
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PracticeSet'}
+        default: {$ref: '#/components/responses/Failure'}
   /ai/speech:
     post:
       operationId: scoreSpeech
@@ -1396,6 +1478,7 @@ components:
         scenario: {type: string, maxLength: 500}
         dialogue: {$ref: '#/components/schemas/DialogueSetup'}
         explanation: {type: string, maxLength: 1000, description: Shown after Check and in the result.}
+        level: {type: integer, minimum: 1, maximum: 6, description: The level that AI marking expects in place of the student's own.}
         hidePinyin: {type: boolean}
         disableLookup: {type: boolean}
         readings: {type: array, maxItems: 100, items: {$ref: '#/components/schemas/ReadingOverride'}}
@@ -1503,6 +1586,90 @@ components:
         submissionId: {type: string, format: uuid}
         assignmentId: {type: string, format: uuid}
         classId: {type: string, format: uuid}
+    StartingLevel:
+      type: object
+      required: [level]
+      properties:
+        level: {type: integer, minimum: 1, maximum: 6}
+    PlacementAttempt:
+      type: object
+      x-go-type-skip-optional-pointer: false
+      required: [submissionId, state, answeredCount, itemCount]
+      properties:
+        submissionId: {type: string, format: uuid}
+        state: {$ref: '#/components/schemas/SubmissionState'}
+        answeredCount: {type: integer}
+        itemCount: {type: integer}
+    Placement:
+      type: object
+      properties:
+        openAttempt: {$ref: '#/components/schemas/PlacementAttempt'}
+        report: {$ref: '#/components/schemas/AbilityReport'}
+        retakeAt: {type: string, format: date-time, description: Present while a retake is blocked.}
+    AbilityReport:
+      type: object
+      x-go-type-skip-optional-pointer: false
+      required: [id, studentId, submissionId, level, meanScore, listen, read, write, strengths, weaknesses, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        studentId: {type: string, format: uuid}
+        submissionId: {type: string, format: uuid}
+        level: {type: integer, minimum: 1, maximum: 6}
+        meanScore: {type: integer}
+        listen: {type: integer}
+        speak: {type: integer, description: Absent when the microphone was denied., x-go-type-skip-optional-pointer: false}
+        read: {type: integer}
+        write: {type: integer}
+        strengths: {type: array, items: {type: string}}
+        weaknesses: {type: array, items: {type: string}}
+        createdAt: {type: string, format: date-time}
+    AbilityReportDetail:
+      type: object
+      required: [report]
+      properties:
+        report: {$ref: '#/components/schemas/AbilityReport'}
+        previousReport: {$ref: '#/components/schemas/AbilityReport'}
+    PracticeMode: {type: string, enum: [speaking, vocabulary, dialogue, writing, tones]}
+    PracticeScenario:
+      type: string
+      enum: [introductions, restaurant, shopping, directions, taxi, train, hotel, doctor, weekend, classroom, apartment, interview]
+    PracticeSound:
+      type: object
+      required: [kind, value]
+      properties:
+        kind: {type: string, enum: [tone, initial, final]}
+        value: {type: string, pattern: '^([1-5]|[a-zü]{1,4})$', description: 'A tone number, or an initial or final as in a speech result.'}
+    PracticeRequest:
+      type: object
+      required: [mode, title]
+      properties:
+        mode: {$ref: '#/components/schemas/PracticeMode'}
+        title: {type: string, minLength: 1, maxLength: 100, description: Names the set in the history.}
+        speakingMode: {$ref: '#/components/schemas/SpeakingMode'}
+        scenario: {$ref: '#/components/schemas/PracticeScenario'}
+        text:
+          type: string
+          maxLength: 400
+          description: >-
+            For `speaking`, the learner's own text in place of `speakingMode`; each sentence or line becomes an exercise. For `dialogue`, the learner's own situation in place of `scenario`.
+        sounds:
+          type: array
+          description: For `speaking` and `tones`, the sounds to drill in place of the learner's weak sounds.
+          maxItems: 4
+          items: {$ref: '#/components/schemas/PracticeSound'}
+    PracticeSet:
+      type: object
+      x-go-type-skip-optional-pointer: false
+      required: [submissionId, title, answeredCount, itemCount]
+      properties:
+        submissionId: {type: string, format: uuid}
+        title: {type: string}
+        answeredCount: {type: integer}
+        itemCount: {type: integer}
+    PracticeOverview:
+      type: object
+      properties:
+        unfinishedSet: {$ref: '#/components/schemas/PracticeSet'}
     SynthesisRequest:
       type: object
       required: [text]

@@ -167,6 +167,7 @@ components:
         scenario: { type: string, maxLength: 500 }
         dialogue: { $ref: '#/components/schemas/DialogueSetup' }
         explanation: { type: string, maxLength: 1000, description: Shown after Check and in the result. }
+        level: { type: integer, minimum: 1, maximum: 6, description: The level that AI marking expects in place of the student's own. }
         hidePinyin: { type: boolean }
         disableLookup: { type: boolean }
         readings: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ReadingOverride' } }

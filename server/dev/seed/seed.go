@@ -25,6 +25,7 @@ var steps = []func(s *seeder){
 	seedWordBook,
 	seedOpenAnswers,
 	seedWordListDraft,
+	seedPlacement,
 }
 
 // seeder is the state that the steps share. Its methods panic with a seedError, which

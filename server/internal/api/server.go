@@ -11,6 +11,8 @@ import (
 	"tongzhuo/server/internal/events"
 	"tongzhuo/server/internal/exercise"
 	"tongzhuo/server/internal/marking"
+	"tongzhuo/server/internal/placement"
+	"tongzhuo/server/internal/practice"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
 	"tongzhuo/server/internal/synthesis"
@@ -30,6 +32,8 @@ type Server struct {
 	Files       *storage.Store
 	Library     *exercise.Library
 	Marking     *marking.Service
+	Placement   *placement.Service
+	Practice    *practice.Service
 	Submissions *submission.Service
 	Vocabulary  *vocabulary.Service
 	Synthesis   *synthesis.Service

@@ -12,6 +12,8 @@ import (
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/exercise"
 	"tongzhuo/server/internal/marking"
+	"tongzhuo/server/internal/placement"
+	"tongzhuo/server/internal/practice"
 	"tongzhuo/server/internal/ratelimit"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
@@ -53,6 +55,12 @@ func (a *App) buildServices(options Options) error {
 	a.workers = append(a.workers, worker.Run)
 
 	services.Authoring = authoring.NewService(a.DB, services.Assignments, a.AI, a.AIQuota)
+	services.Placement = placement.NewService(a.DB, services.Submissions, a.AI, a.AIQuota, now)
+	services.Practice = practice.NewService(practice.Options{
+		DB: a.DB, Submissions: services.Submissions, AI: a.AI, Quota: a.AIQuota,
+		Redis: a.Redis, Queue: config.RedisPrefix + ":practice", Logger: options.Logger, Now: now,
+	})
+	a.workers = append(a.workers, services.Practice.RunPreparation)
 
 	a.Services = services
 	return nil

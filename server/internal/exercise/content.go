@@ -51,6 +51,7 @@ func Normalize(input contract.ExerciseContent) (contract.ExerciseContent, error)
 		AudioText:     strings.TrimSpace(input.AudioText),
 		PromptAudioID: input.PromptAudioID,
 		Explanation:   strings.TrimSpace(input.Explanation),
+		Level:         input.Level,
 		HidePinyin:    input.HidePinyin,
 		DisableLookup: input.DisableLookup,
 	}

@@ -1,6 +1,7 @@
 package marking
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -110,9 +111,11 @@ func loadInput(db *gorm.DB, answerID uuid.UUID) (Input, error) {
 	if err != nil {
 		return Input{}, err
 	}
+	learner := ai.NewLearner(&student)
+	learner.Level = cmp.Or(exercise.Content.Level, learner.Level)
 	return Input{
 		StudentID:   student.ID,
-		Learner:     ai.NewLearner(&student),
+		Learner:     learner,
 		Exercise:    exercise.Content,
 		Response:    answer.Response,
 		AudioFileID: model.FromNullable(answer.AudioFileID),

@@ -1,0 +1,54 @@
+package practice
+
+import (
+	"context"
+	"fmt"
+	"math/rand/v2"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tongzhuo/server/internal/ai"
+	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/model"
+)
+
+// These bound the prompt for a provider with a small context.
+const (
+	recentSetCount     = 10
+	maxRecentTextCount = 80
+)
+
+// newGenerator gathers what the student's history says about their next set.
+func (s *Service) newGenerator(ctx context.Context, student *model.User, request contract.PracticeRequest) (generator, error) {
+	db := s.options.DB.WithContext(ctx)
+	setGenerator := generator{
+		client:  s.options.AI,
+		random:  rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64())),
+		learner: ai.Learner{Level: getLevel(student), Language: string(student.UILanguage)},
+		sounds:  request.Sounds,
+	}
+	var err error
+	setGenerator.recentTexts, err = listRecentTexts(db, student.ID)
+	return setGenerator, err
+}
+
+// selectPracticeSubmissions orders the student's practice submissions newest first.
+func selectPracticeSubmissions(db *gorm.DB, studentID uuid.UUID) *gorm.DB {
+	return db.Model(&model.Submission{}).
+		Where("student_id = ? AND kind = ?", studentID, contract.SubmissionKindPractice).Order("started_at DESC")
+}
+
+// listRecentTexts returns the words and texts of the student's latest sets, newest first.
+func listRecentTexts(db *gorm.DB, studentID uuid.UUID) ([]string, error) {
+	var exercises []model.Exercise
+	recentSubmissionIDs := selectPracticeSubmissions(db, studentID).Select("id").Limit(recentSetCount)
+	if err := db.Where("submission_id IN (?)", recentSubmissionIDs).Order("created_at DESC").Find(&exercises).Error; err != nil {
+		return nil, fmt.Errorf("load recent practice exercises: %w", err)
+	}
+	var texts []string
+	for _, row := range exercises {
+		texts = append(texts, listPractisedTexts(row.Content)...)
+	}
+	return texts[:min(len(texts), maxRecentTextCount)], nil
+}
