@@ -1,7 +1,9 @@
 import { choiceForm } from './forms/choice-form';
+import { dialogueForm } from './forms/dialogue-form';
 import { matchForm } from './forms/match-form';
 import { orderForm } from './forms/order-form';
 import { trueFalseForm } from './forms/true-false-form';
+import { compositionForm, freeForm } from './forms/writing-forms';
 import type { ExerciseFormDefinition } from './types';
 
 import type { Schemas } from '@/services/api/client';
@@ -11,4 +13,7 @@ export const EXERCISE_FORMS: Partial<Record<Schemas['ExerciseType'], ExerciseFor
   truefalse: trueFalseForm,
   match: matchForm,
   order: orderForm,
+  free: freeForm,
+  composition: compositionForm,
+  dialogue: dialogueForm,
 };

@@ -19,7 +19,7 @@ export function ClassAssignments({ classroom, header }: ClassSegmentProps) {
 
   function openAssignment({ id: assignmentId, status }: Schemas['Assignment']) {
     if (status === 'draft') navigation.navigate('AssignmentBuilder', { assignmentId });
-    else navigation.navigate('AssignmentPreview', { assignmentId });
+    else navigation.navigate('AssignmentSubmissions', { assignmentId });
   }
 
   return (

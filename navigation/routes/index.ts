@@ -3,3 +3,4 @@ export * from './auth';
 export * from './homework';
 export * from './speaking';
 export * from './teaching';
+export * from './submissions';

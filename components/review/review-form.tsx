@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { TextField } from '@/components/ui/text-field';
+import { spacing } from '@/constants/theme';
+import { MAX_COMMENT_LENGTH, useReviewForm } from '@/hooks/use-review';
+import type { Schemas } from '@/services/api/client';
+import { showErrorToast } from '@/services/toast';
+import { countCodePoints } from '@/utils/text';
+
+import { ScoreStepper } from './score-stepper';
+
+interface ReviewFormProps {
+  submission: Schemas['Submission'];
+  studentName: string;
+  hasNext: boolean;
+  /** Called once the review is stored on the device. */
+  onReturned: () => void;
+}
+
+export function ReviewForm({ submission, studentName, hasNext, onReturned }: ReviewFormProps) {
+  const { t } = useTranslation(['submissions', 'common']);
+  const form = useReviewForm(submission, studentName);
+  const [isSaving, setIsSaving] = useState(false);
+  const { totalScore } = submission;
+  const isScoreInvalid = form.score === undefined && form.scoreText !== '';
+  const isCommentTooLong = countCodePoints(form.comment) > MAX_COMMENT_LENGTH;
+
+  function getScoreNote() {
+    if (isScoreInvalid) return t('review.invalidScore');
+    if (totalScore === undefined) return t('review.noTotal');
+    return t('review.automaticTotal', { score: totalScore });
+  }
+
+  function getButtonLabel() {
+    if (hasNext) return t('review.returnAndNext');
+    return t(submission.state === 'returned' ? 'review.update' : 'review.return');
+  }
+
+  async function returnSubmission() {
+    setIsSaving(true);
+    await form.queueReview().then(onReturned, showErrorToast);
+    setIsSaving(false);
+  }
+
+  return (
+    <>
+      <View style={styles.scoreRow}>
+        <View style={styles.scoreLabels}>
+          <Text variant="rowTitle">{t('review.finalScore')}</Text>
+          <Text
+            variant="caption"
+            color={isScoreInvalid ? 'danger' : 'textSecondary'}
+            role={isScoreInvalid ? 'alert' : undefined}
+          >
+            {getScoreNote()}
+          </Text>
+        </View>
+        <ScoreStepper value={form.scoreText} onChange={form.setScoreText} />
+      </View>
+      <TextField
+        label={t('review.comment')}
+        hidesLabel
+        placeholder={t('review.commentPlaceholder')}
+        multiline
+        value={form.comment}
+        onChangeText={form.setComment}
+        maxCharacters={isCommentTooLong ? MAX_COMMENT_LENGTH : undefined}
+        error={isCommentTooLong ? t('common:fieldErrors.too_long') : undefined}
+        style={styles.comment}
+      />
+      <Button
+        label={getButtonLabel()}
+        disabled={form.score === undefined || isCommentTooLong}
+        loading={isSaving}
+        onPress={returnSubmission}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scoreRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  scoreLabels: { flex: 1 },
+  comment: { minHeight: 64, maxHeight: 110 },
+});
