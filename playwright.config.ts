@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, APP_URL, METRO_PORT } from './e2e/support/environment';
+import { buildLaunchOptions } from './e2e/support/microphone';
 
 const scratchName = `tongzhuo_e2e_${API_PORT}`;
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432');
@@ -28,10 +29,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     permissions: ['clipboard-read', 'clipboard-write'],
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-      args: ['--use-fake-device-for-media-stream'],
-    },
+    launchOptions: buildLaunchOptions('tea-falling-tone'),
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },

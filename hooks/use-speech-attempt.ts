@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSpeechResult, type SpeechTarget } from './use-speech';
+import { isRecordingRejected, useSpeechResult, type SpeechTarget } from './use-speech';
 
 import { ApiError, translateError } from '@/services/api/errors';
 import type { Recording } from '@/services/device/types';
@@ -24,7 +24,7 @@ export function useSpeechAttempt({ audioUri, onRecorded, target }: SpeechAttempt
     if (!query.error) return undefined;
     // Only reading the file throws anything else, and the system may have deleted it.
     if (!(query.error instanceof ApiError)) return t('recordingLost');
-    return query.error.status === 400 ? translateError(query.error) : undefined;
+    return isRecordingRejected(query.error) ? translateError(query.error) : undefined;
   }
 
   const rejection = getRejection();

@@ -2,6 +2,7 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 
 import { useDevice } from '@/contexts/device-context';
 import { api, createFetch, unwrap, type Schemas } from '@/services/api/client';
+import { ApiError } from '@/services/api/errors';
 import { buildUploadOptions, uploadFile } from '@/services/api/upload-file';
 import type { FileStore } from '@/services/device/types';
 
@@ -25,6 +26,11 @@ export async function scoreSpeech(
   return unwrap(api.POST('/ai/speech', { ...options, signal }));
 }
 
+/** True if the server refused the recording itself, so that sending it again cannot succeed. */
+export function isRecordingRejected(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 400;
+}
+
 /** Scores the recording at `audioUri`. Offline, it waits and resumes by itself. */
 export function useSpeechResult(audioUri: string | undefined, target: SpeechTarget | undefined) {
   const { files } = useDevice();
@@ -40,9 +46,19 @@ export function useSpeechResult(audioUri: string | undefined, target: SpeechTarg
   });
 }
 
-export function useUploadRecording() {
+export type SpokenTurn = Omit<Schemas['DialogueTurn'], 'role'>;
+
+/** Transcribes a recorded dialogue turn. With `keepsAudio`, the recording is stored for the review. */
+export function useSpokenTurn({ keepsAudio }: { keepsAudio: boolean }) {
   const { files } = useDevice();
-  return useMutation({ mutationFn: (uri: string) => uploadFile(files, 'audio', uri) });
+  return useMutation({
+    async mutationFn(uri: string): Promise<SpokenTurn> {
+      const { text } = await scoreSpeech(files, uri, { mode: 'free' });
+      if (!keepsAudio) return { text, audioUrl: uri };
+      const file = await uploadFile(files, 'audio', uri);
+      return { text, audioFileId: file.id, audioUrl: file.url };
+    },
+  });
 }
 
 export function useSynthesizeSpeech() {

@@ -9,7 +9,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { countCodePoints } from '@/utils/text';
 
-const CONTROL_SIZE = 52;
+export const CONTROL_SIZE = 52;
 
 interface ChatComposerProps {
   label: string;

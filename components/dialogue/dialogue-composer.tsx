@@ -1,15 +1,20 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChatComposer } from '@/components/chat/chat-composer';
+import { ChatComposer, CONTROL_SIZE } from '@/components/chat/chat-composer';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { MAX_STUDENT_TURNS, MAX_TURN_LENGTH, type Dialogue } from '@/hooks/use-dialogue';
 import { useIsOnline } from '@/hooks/use-sync';
 
+import { SpokenTurnRecorder } from './spoken-turn-recorder';
+
 export function DialogueComposer({ dialogue }: { dialogue: Dialogue }) {
-  const { t } = useTranslation('marking');
+  const { t } = useTranslation(['marking', 'speaking']);
+  const [isSpeaking, setIsSpeaking] = useState(false);
   const isOnline = useIsOnline();
   const { studentTurnCount, isAwaitingReply, hint } = dialogue;
   const canTakeTurn = isOnline && !isAwaitingReply;
@@ -38,15 +43,34 @@ export function DialogueComposer({ dialogue }: { dialogue: Dialogue }) {
           onPress={dialogue.end}
         />
       </View>
-      <ChatComposer
-        label={t('dialogue.label')}
-        placeholder={t('dialogue.placeholder')}
-        value={dialogue.input}
-        onChangeText={dialogue.setInput}
-        maxCharacters={MAX_TURN_LENGTH}
-        isSendDisabled={!canTakeTurn}
-        onSend={(text) => dialogue.sendTurn({ text })}
-      />
+      {isSpeaking ? (
+        <SpokenTurnRecorder
+          disabled={!canTakeTurn}
+          onTurn={dialogue.sendTurn}
+          onSwitchToTyping={() => setIsSpeaking(false)}
+        />
+      ) : (
+        <ChatComposer
+          label={t('dialogue.label')}
+          placeholder={t('dialogue.placeholder')}
+          value={dialogue.input}
+          onChangeText={dialogue.setInput}
+          maxCharacters={MAX_TURN_LENGTH}
+          isSendDisabled={!canTakeTurn}
+          onSend={(text) => dialogue.sendTurn({ text })}
+          action={
+            dialogue.input === '' && (
+              <IconButton
+                icon="mic"
+                label={t('speaking:speakTurn')}
+                variant="primary"
+                size={CONTROL_SIZE}
+                onPress={() => setIsSpeaking(true)}
+              />
+            )
+          }
+        />
+      )}
     </>
   );
 }

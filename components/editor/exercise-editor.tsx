@@ -12,6 +12,7 @@ import type { Schemas } from '@/services/api/client';
 import { showErrorToast, showToast } from '@/services/toast';
 
 import { EditorPreview } from './editor-preview';
+import { PromptAudioField } from './prompt-audio-field';
 import { MAX_LENGTHS } from './rules';
 import type { ExerciseContent, ExerciseFormDefinition } from './types';
 import { useExerciseForm } from './use-exercise-form';
@@ -90,6 +91,7 @@ export function ExerciseEditor(props: ExerciseEditorProps) {
         />
       )}
       <Form {...state.fieldProps} />
+      <PromptAudioField {...state.fieldProps} />
       <TextField
         label={t('fields.explanation')}
         placeholder={t('fields.explanationHint')}

@@ -6,22 +6,22 @@ import { OrderView } from './order-view';
 import { TrueFalseReview, TrueFalseView } from './true-false';
 import type { Exercise, ExerciseTypeDefinition } from './types';
 
+import { OpenAnswerView } from '@/components/speaking/open-answer-view';
 import { SpeakingView } from '@/components/speaking/speaking-view';
-import { SpeechReview } from '@/components/speaking/speech-review';
+import { SpokenAnswerReview } from '@/components/speaking/spoken-answer-review';
 import { DialogueReview } from '@/components/dialogue/dialogue-review';
 import { DialogueView } from '@/components/dialogue/dialogue-view';
 import { CompositionView } from '@/components/writing/composition-view';
-import { FreeView } from '@/components/writing/free-view';
 import { WritingReview } from '@/components/writing/writing-review';
 
 /** Partial, because a newer server can send a type that this build does not know. */
 export const EXERCISE_TYPES: Partial<Record<Exercise['type'], ExerciseTypeDefinition>> = {
   truefalse: { View: TrueFalseView, Review: TrueFalseReview },
   choice: { View: ChoiceView, Review: ChoiceReview },
-  free: { View: FreeView, Review: WritingReview },
+  free: { View: OpenAnswerView, Review: SpokenAnswerReview },
   composition: { View: CompositionView, Review: WritingReview },
   dialogue: { View: DialogueView, Review: DialogueReview },
   match: { View: MatchView, Review: MatchReview },
   order: { View: OrderView, Review: OrderReview },
-  speaking: { View: SpeakingView, Review: SpeechReview },
+  speaking: { View: SpeakingView, Review: SpokenAnswerReview },
 };

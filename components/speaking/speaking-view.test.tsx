@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { ExerciseRunner } from '@/components/exercises/exercise-runner';
 import type { Exercise, RunnerMode } from '@/components/exercises/types';
@@ -114,4 +114,41 @@ it('lets a student without a microphone skip the exercise', async () => {
   const { readAnswer } = await renderSpeaking({ device: createDeviceWithoutMicrophone() });
   await pressButton('Skip this one');
   expect(await readAnswer()).toEqual({ response: { skipped: 'no_microphone' } });
+});
+
+describe('free expression', () => {
+  const exercise: Exercise = { ...READ_ALOUD, type: 'free', prompt: 'What do you drink?' };
+  const chooseMethod = async (name: string) =>
+    fireEventAsync.press(await screen.findByRole('tab', { name }));
+  const typeAnswer = (text: string) =>
+    fireEventAsync.changeText(screen.getByLabelText('Your answer'), text);
+
+  it('offers typing when the microphone is denied', async () => {
+    const device = createDeviceWithoutMicrophone();
+    const { readAnswer } = await renderSpeaking({ exercise, device });
+    await pressButton('Type instead');
+    await typeAnswer('我喝茶。');
+    await pressButton('Submit');
+    expect(await readAnswer()).toEqual({ response: { text: '我喝茶。' } });
+  });
+
+  it('leaves the recording out of a typed answer', async () => {
+    const { device, readAnswer } = await renderSpeaking({ exercise });
+    await chooseMethod('Type');
+    await typeAnswer('我喝茶。');
+    await chooseMethod('Speak');
+    await recordFor(device, 2000);
+    await chooseMethod('Type');
+    await pressButton('Submit');
+    expect(await readAnswer()).toEqual({ response: { text: '我喝茶。' } });
+  });
+
+  it('keeps the recording across a switch to typing and back', async () => {
+    const { device, readAnswer } = await renderSpeaking({ exercise });
+    await recordFor(device, 2000);
+    await chooseMethod('Type');
+    await chooseMethod('Speak');
+    await pressButton('Submit');
+    expect((await readAnswer()).audioUri).toBe(FAKE_RECORDING_URI);
+  });
 });

@@ -1,9 +1,9 @@
-import { FreeSpeechView } from './free-speech-view';
-import { ReadAloudView, SkipWithoutMicrophone } from './read-aloud-view';
+import { OpenAnswerView } from './open-answer-view';
+import { ReadAloudView } from './read-aloud-view';
 
 import type { ExerciseViewProps } from '@/components/exercises/types';
 
 export function SpeakingView(props: ExerciseViewProps) {
-  if (props.exercise.speakingMode !== 'free') return <ReadAloudView {...props} />;
-  return <FreeSpeechView {...props} deniedContent={<SkipWithoutMicrophone />} />;
+  const View = props.exercise.speakingMode === 'free' ? OpenAnswerView : ReadAloudView;
+  return <View {...props} />;
 }

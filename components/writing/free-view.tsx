@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +12,13 @@ import { WritingReview } from './writing-review';
 
 const MAX_LENGTH = 1000;
 
-export function FreeView({ exercise, mode, value, onChange }: ExerciseViewProps) {
+export function FreeView({
+  exercise,
+  mode,
+  value,
+  onChange,
+  children,
+}: PropsWithChildren<ExerciseViewProps>) {
   const { t } = useTranslation('marking');
   const text = value?.response.text ?? '';
   const isTooLong = countCodePoints(text) > MAX_LENGTH;
@@ -19,6 +26,7 @@ export function FreeView({ exercise, mode, value, onChange }: ExerciseViewProps)
 
   return (
     <ExerciseFrame canContinue={isValid}>
+      {children}
       <TextField
         label={t('free.label')}
         hidesLabel

@@ -10,5 +10,5 @@ declare module '@/navigation/types' {
 }
 
 export const speakingRoutes: Routes = {
-  SayIt: { component: SayItScreen, audience: 'signedIn' },
+  SayIt: { component: SayItScreen, audience: 'signedIn', path: 'say/:text' },
 };

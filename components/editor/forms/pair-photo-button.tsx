@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import { useUploadPhoto } from '@/hooks/use-upload-photo';
+import { useUploadFile } from '@/hooks/use-upload-file';
 import { resolveApiUrl, type Schemas } from '@/services/api/client';
 import { showErrorToast } from '@/services/toast';
 
@@ -26,7 +26,7 @@ export function PairPhotoButton({ pairNumber, imageUrl, onChange }: PairPhotoBut
   const { t } = useTranslation('editor');
   const { colors } = useTheme();
   const showActionSheet = useActionSheet();
-  const upload = useUploadPhoto();
+  const upload = useUploadFile('image');
   const pickActions = usePhotoActions(
     (photo) => upload.mutate(photo.uri, { onSuccess: onChange, onError: showErrorToast }),
     PHOTO_DIMENSION,
