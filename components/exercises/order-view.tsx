@@ -9,6 +9,7 @@ import { OrderedSentence } from './order-review';
 import type { ExerciseViewProps } from './types';
 import { WordChip } from './word-chip';
 
+import { DirectionView } from '@/components/ui/direction-view';
 import { Text } from '@/components/ui/text';
 import { OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -100,13 +101,14 @@ export function OrderView({ exercise, value, onChange, isChecked }: ExerciseView
         role="group"
         aria-label={t('order.sentence')}
         style={[
-          styles.chips,
           styles.sentence,
           isDraggingFromSentence && styles.raised,
           { borderColor: draggedIndex === undefined ? colors.gridLine : colors.primary },
         ]}
       >
-        {sentence.map(renderChip)}
+        <DirectionView direction="ltr" style={styles.chips}>
+          {sentence.map(renderChip)}
+        </DirectionView>
         {sentence.length === 0 && (
           <Text color="textSecondary" align="center" style={styles.hint}>
             {t('order.hint')}
@@ -130,18 +132,16 @@ export function OrderView({ exercise, value, onChange, isChecked }: ExerciseView
 }
 
 const styles = StyleSheet.create({
-  // Chinese runs left to right in every interface language.
-  chips: { direction: 'ltr', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   sentence: {
     minHeight: 168,
-    alignContent: 'flex-start',
     padding: spacing.sm,
     borderWidth: OUTLINE_WIDTH,
     borderStyle: 'dashed',
     borderRadius: radius.control,
   },
   raised: { zIndex: 1 },
-  hint: { flex: 1, paddingTop: 60, paddingHorizontal: spacing.lg },
+  hint: { paddingTop: 60, paddingHorizontal: spacing.lg },
   bank: { justifyContent: 'center', paddingTop: spacing.sm },
   slot: {
     minWidth: 52,

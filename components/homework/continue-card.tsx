@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,12 +18,10 @@ interface ContinueCardProps {
 
 export function ContinueCard({ entry, now, onPress }: ContinueCardProps) {
   const { t } = useTranslation(['homework', 'exercise']);
-  const { formatDateTime } = useFormatters();
+  const { formatRelativeDate, formatTime } = useFormatters();
   const { title, dueAt, exerciseCount } = entry.assignment;
-  const label =
-    new Date(dueAt) < now
-      ? t('row.continueOverdue')
-      : t('row.continue', { due: formatDateTime(dueAt) });
+  const due = isSameDay(dueAt, now) ? formatTime(dueAt) : formatRelativeDate(dueAt);
+  const label = new Date(dueAt) < now ? t('row.continueOverdue') : t('row.continue', { due });
   const progress = t('exercise:progress', { answered: entry.answeredCount, total: exerciseCount });
 
   return (

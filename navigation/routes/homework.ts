@@ -33,6 +33,6 @@ export const homeworkRoutes: Routes = {
   Result: { component: ResultScreen, audience: 'student', path: 'results/:submissionId' },
   AssignmentPreview: { component: AssignmentPreviewScreen, audience: 'teacher', isModal: true },
   JoinClass: { component: JoinClassScreen, audience: 'student', path: 'join/:code?' },
-  MyClasses: { component: MyClassesScreen, audience: 'student' },
+  MyClasses: { component: MyClassesScreen, audience: 'student', path: 'my-classes' },
   RefusedWork: { component: RefusedWorkScreen, audience: 'signedIn' },
 };

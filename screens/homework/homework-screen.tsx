@@ -32,7 +32,10 @@ export function HomeworkScreen() {
 
   const groups = groupHomework(entries, now);
   const { current } = groups;
-  const isAllDone = entries.length > 0 && groups.done.length === entries.length;
+  const isAllDone =
+    entries.length > 0 &&
+    !hasRefusal &&
+    entries.every(({ status }) => status === 'handedIn' || status === 'missed');
   const items = GROUP_NAMES.flatMap((name): ListItem[] =>
     groups[name].length > 0 ? [name, ...groups[name]] : [],
   );

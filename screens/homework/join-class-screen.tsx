@@ -18,7 +18,7 @@ import { translateError } from '@/services/api/errors';
 import { showErrorToast, showToast } from '@/services/toast';
 import { JOIN_CODE_LENGTH, normalizeJoinCode, parseJoinLink } from '@/utils/join-code';
 
-export function JoinClassScreen({ route, navigation }: ScreenProps<'JoinClass'>) {
+function JoinClassForm({ route, navigation }: ScreenProps<'JoinClass'>) {
   const { t } = useTranslation('homework');
   const { clipboard } = useDevice();
   const joinClass = useJoinClass();
@@ -111,6 +111,11 @@ export function JoinClassScreen({ route, navigation }: ScreenProps<'JoinClass'>)
       </Sheet>
     </Screen>
   );
+}
+
+export function JoinClassScreen(props: ScreenProps<'JoinClass'>) {
+  // A second link opened on this screen replaces the code.
+  return <JoinClassForm key={props.route.params?.code} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -18,8 +18,8 @@ const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Exponential backoff. Jitter keeps a classroom of phones from retrying in the same instant. */
-export function getRetryDelay(failureCount: number): number {
-  const delay = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+export function getRetryDelay(retryCount: number): number {
+  const delay = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (retryCount - 1), MAX_RETRY_DELAY_MS);
   return delay * (0.75 + Math.random() * 0.25);
 }
 
@@ -69,7 +69,8 @@ export class WriteQueue {
   private activeFlush: Promise<void> | undefined;
   private isFlushRequested = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private failureCount = 0;
+  private retryCount = 0;
+  private isBackingOff = false;
   private isStopped = false;
   private readonly listeners = new Set<() => void>();
 
@@ -95,11 +96,13 @@ export class WriteQueue {
     }
   }
 
-  /** Resolves when the queue is empty or a write has been deferred. Never rejects. */
+  /**
+   * Sends now and restarts the backoff. Resolves when the queue is empty or a write has been
+   * deferred, and never rejects.
+   */
   flush(): Promise<void> {
-    this.isFlushRequested = true;
-    this.activeFlush ??= this.sendWhileRequested();
-    return this.activeFlush;
+    this.retryCount = 0;
+    return this.requestFlush();
   }
 
   /** Sends nothing more. A request in flight is replayed by the user's next queue. */
@@ -109,7 +112,7 @@ export class WriteQueue {
   }
 
   /** True from a deferred write until the server next replies to one. */
-  getIsBackingOff = (): boolean => this.failureCount > 0;
+  getIsBackingOff = (): boolean => this.isBackingOff;
 
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
@@ -123,6 +126,12 @@ export class WriteQueue {
     }));
   }
 
+  private requestFlush(): Promise<void> {
+    this.isFlushRequested = true;
+    this.activeFlush ??= this.sendWhileRequested();
+    return this.activeFlush;
+  }
+
   private async sendWhileRequested(): Promise<void> {
     clearTimeout(this.retryTimer);
     let isDrained = false;
@@ -134,8 +143,9 @@ export class WriteQueue {
     this.activeFlush = undefined;
     if (isDrained || this.isStopped) return;
 
-    this.setFailureCount(this.failureCount + 1);
-    this.retryTimer = setTimeout(() => void this.flush(), getRetryDelay(this.failureCount));
+    this.setIsBackingOff(true);
+    this.retryCount++;
+    this.retryTimer = setTimeout(() => void this.requestFlush(), getRetryDelay(this.retryCount));
   }
 
   private async sendAll(): Promise<boolean> {
@@ -153,7 +163,8 @@ export class WriteQueue {
       const result = await send(resolvedWrite);
       if (result.outcome === 'deferred' || this.isStopped) return false;
 
-      this.setFailureCount(0);
+      this.retryCount = 0;
+      this.setIsBackingOff(false);
       await store
         .update((state) => settleWrite(state, write, result))
         .finally(() => onSettled(resolvedWrite, result));
@@ -161,8 +172,8 @@ export class WriteQueue {
     return false;
   }
 
-  private setFailureCount(failureCount: number): void {
-    this.failureCount = failureCount;
+  private setIsBackingOff(isBackingOff: boolean): void {
+    this.isBackingOff = isBackingOff;
     this.listeners.forEach((listener) => listener());
   }
 }
