@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { DirectionView } from '@/components/ui/direction-view';
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -42,16 +43,18 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
             onPress={copyCode}
             style={({ pressed }) => [styles.code, pressed && styles.pressed]}
           >
-            {[...code].map((character, index) => (
-              <View
-                key={index}
-                style={[styles.tile, { backgroundColor: colors.paper, borderColor: colors.ink }]}
-              >
-                <Text variant="heading" color="ink" maxFontSizeMultiplier={1.2}>
-                  {character}
-                </Text>
-              </View>
-            ))}
+            <DirectionView direction="ltr" style={styles.tiles}>
+              {[...code].map((character, index) => (
+                <View
+                  key={index}
+                  style={[styles.tile, { backgroundColor: colors.paper, borderColor: colors.ink }]}
+                >
+                  <Text variant="heading" color="ink" maxFontSizeMultiplier={1.2}>
+                    {character}
+                  </Text>
+                </View>
+              ))}
+            </DirectionView>
           </Pressable>
           <View style={styles.buttons}>
             <IconButton
@@ -105,8 +108,8 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  // The code is typed left to right in every language.
-  code: { flexGrow: 1, flexBasis: 200, flexDirection: 'row', direction: 'ltr', gap: spacing.xs },
+  code: { flexGrow: 1, flexBasis: 200 },
+  tiles: { flexDirection: 'row', gap: spacing.xs },
   pressed: { opacity: 0.7 },
   tile: {
     flex: 1,
