@@ -745,7 +745,7 @@ paths:
   /ai/practice:
     get:
       operationId: getPracticeOverview
-      summary: Returns the caller's unfinished practice set
+      summary: Returns the caller's weak sounds and unfinished practice set
       x-role: student
       responses:
         '200':
@@ -1668,7 +1668,9 @@ components:
         itemCount: {type: integer}
     PracticeOverview:
       type: object
+      required: [weakSounds]
       properties:
+        weakSounds: {type: array, description: Weakest first., items: {$ref: '#/components/schemas/PracticeSound'}}
         unfinishedSet: {$ref: '#/components/schemas/PracticeSet'}
     SynthesisRequest:
       type: object

@@ -4,3 +4,4 @@ export * from './homework';
 export * from './speaking';
 export * from './teaching';
 export * from './submissions';
+export * from './practice';

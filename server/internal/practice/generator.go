@@ -47,7 +47,7 @@ func (g generator) generateWriting(ctx context.Context) ([]contract.ExerciseCont
 		return nil, err
 	}
 	return []contract.ExerciseContent{
-		{Type: contract.ExerciseTypeComposition, Skill: contract.SkillWrite, PromptKey: "writeAbout", ReferenceText: tasks[0]},
+		{Type: contract.ExerciseTypeComposition, Skill: contract.SkillWrite, ReferenceText: tasks[0]},
 	}, nil
 }
 

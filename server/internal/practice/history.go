@@ -17,6 +17,7 @@ import (
 const (
 	recentSetCount     = 10
 	maxRecentTextCount = 80
+	maxSavedWordCount  = 12
 )
 
 // newGenerator gathers what the student's history says about their next set.
@@ -29,6 +30,15 @@ func (s *Service) newGenerator(ctx context.Context, student *model.User, request
 		sounds:  request.Sounds,
 	}
 	var err error
+	isAboutSounds := request.Mode == contract.PracticeModeSpeaking || request.Mode == contract.PracticeModeTones
+	if isAboutSounds && len(request.Sounds) == 0 {
+		if setGenerator.sounds, err = findWeakSounds(db, student.ID); err != nil {
+			return generator{}, err
+		}
+	}
+	if setGenerator.savedWords, err = listSavedWords(db, student.ID); err != nil {
+		return generator{}, err
+	}
 	setGenerator.recentTexts, err = listRecentTexts(db, student.ID)
 	return setGenerator, err
 }
@@ -51,4 +61,14 @@ func listRecentTexts(db *gorm.DB, studentID uuid.UUID) ([]string, error) {
 		texts = append(texts, listPractisedTexts(row.Content)...)
 	}
 	return texts[:min(len(texts), maxRecentTextCount)], nil
+}
+
+// listSavedWords returns the words that the student saved last.
+func listSavedWords(db *gorm.DB, studentID uuid.UUID) ([]string, error) {
+	var words []string
+	err := db.Table("saved_words").Where("user_id = ?", studentID).Order("created_at DESC").Limit(maxSavedWordCount).Pluck("simplified", &words).Error
+	if err != nil {
+		return nil, fmt.Errorf("load saved words: %w", err)
+	}
+	return words, nil
 }

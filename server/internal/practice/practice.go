@@ -51,9 +51,13 @@ func NewService(options Options) *Service {
 	return &Service{options: options, tasks: asynq.NewClientFromRedisClient(options.Redis)}
 }
 
-// GetOverview returns the student's newest set if it is unfinished.
+// GetOverview returns the student's weak sounds, and their newest set if it is unfinished.
 func (s *Service) GetOverview(ctx context.Context, student *model.User) (contract.PracticeOverview, error) {
 	db := s.options.DB.WithContext(ctx)
+	weakSounds, err := findWeakSounds(db, student.ID)
+	if err != nil {
+		return contract.PracticeOverview{}, err
+	}
 	newestSubmission := selectPracticeSubmissions(db, student.ID).Limit(1)
 	unfinishedSet, err := database.TakeOptional[contract.PracticeSet](db.Table("(?) AS newest", newestSubmission).
 		Select("id AS submission_id, title, answered_count, (SELECT count(*) FROM exercises WHERE submission_id = newest.id) AS item_count").
@@ -61,7 +65,7 @@ func (s *Service) GetOverview(ctx context.Context, student *model.User) (contrac
 	if err != nil {
 		return contract.PracticeOverview{}, fmt.Errorf("load unfinished practice set: %w", err)
 	}
-	return contract.PracticeOverview{UnfinishedSet: unfinishedSet}, nil
+	return contract.PracticeOverview{WeakSounds: weakSounds, UnfinishedSet: unfinishedSet}, nil
 }
 
 // StartSet creates a practice submission, from the prepared set when there is one.

@@ -67,7 +67,6 @@
 - level: 2
   skill: write
   type: order
-  promptKey: buildSentence
   items:
     - id: 2-write-order-a
       words: [那个, 孩子, 跑, 得, 非常, 快。]
@@ -79,7 +78,6 @@
 - level: 2
   skill: speak
   type: speaking
-  promptKey: readAloud
   items:
     - id: 2-speak-speaking-a
       text: 我每天早上都去跑步。

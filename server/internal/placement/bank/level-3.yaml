@@ -46,7 +46,6 @@
 - level: 3
   skill: speak
   type: speaking
-  promptKey: readAloud
   items:
     - id: 3-speak-speaking-a
       text: 如果明天不刮风，我们就去公园骑自行车。

@@ -61,7 +61,6 @@
 - level: 4
   skill: write
   type: order
-  promptKey: buildSentence
   items:
     - id: 4-write-order-a
       words: [这个, 消息, 让, 大家, 感到, 十分吃惊。]

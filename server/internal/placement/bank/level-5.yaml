@@ -61,7 +61,6 @@
 - level: 5
   skill: speak
   type: speaking
-  promptKey: readAloud
   items:
     - id: 5-speak-speaking-a
       text: 面对激烈的竞争，企业必须及时调整经营方式。

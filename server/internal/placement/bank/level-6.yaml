@@ -64,7 +64,6 @@
 - level: 6
   skill: write
   type: order
-  promptKey: buildSentence
   items:
     - id: 6-write-order-a
       words: [这项, 举措, 旨在, 遏制, 日益, 猖獗的, 走私活动。]
