@@ -5,6 +5,7 @@ import { ExercisePrompt } from './exercise-prompt';
 import { EXERCISE_TYPES } from './exercise-types';
 import type { AnswerReviewProps, Exercise, ReviewedAnswer } from './types';
 
+import { AskWhyAboutAnswer } from '@/components/assistant/ask-why-button';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -65,6 +66,13 @@ export function AnswerReview({ index, exercise, answer = MISSING_ANSWER, audienc
           <Text style={styles.fill}>{exercise.explanation}</Text>
         </View>
       ) : null}
+      {audience === 'student' && answer.autoScore !== undefined && (
+        <AskWhyAboutAnswer
+          exercise={exercise}
+          response={answer.response}
+          score={answer.autoScore}
+        />
+      )}
     </Card>
   );
 }

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AskWhyButton } from '@/components/assistant/ask-why-button';
 import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useProfile } from '@/contexts/session-context';
 import type { Schemas } from '@/services/api/client';
 
 import { CorrectedText } from './corrected-text';
@@ -17,6 +19,7 @@ interface SentenceCorrectionProps {
 export function SentenceCorrection({ label, sentence }: SentenceCorrectionProps) {
   const { t } = useTranslation('marking');
   const isCorrect = sentence.category === 'correct';
+  const isStudent = useProfile().role === 'student';
   return (
     <View testID="sentence-correction" style={styles.correction}>
       <View style={styles.heading}>
@@ -31,6 +34,7 @@ export function SentenceCorrection({ label, sentence }: SentenceCorrectionProps)
       </View>
       <CorrectedText original={sentence.original} suggestion={sentence.suggestion} />
       <Text color="textSecondary">{sentence.reason || t('feedback.nothingToChange')}</Text>
+      {!isCorrect && isStudent && <AskWhyButton mistake={sentence} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './assistant';
 export * from './auth';
 export * from './homework';
 export * from './speaking';

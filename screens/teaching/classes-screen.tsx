@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClassNameSheet } from '@/components/teaching/class-name-sheet';
 import { Badge } from '@/components/ui/badge';
+import { OpenAssistantButton } from '@/components/assistant/open-assistant-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { IllustrationTile } from '@/components/ui/illustration';
 import { List } from '@/components/ui/list';
@@ -31,7 +32,12 @@ export function ClassesScreen() {
       variant="tab"
       title={t('common:tabs.classes')}
       scroll={false}
-      headerEnd={<IconButton icon="add" label={t('classes.new')} onPress={startCreating} />}
+      headerEnd={
+        <>
+          <OpenAssistantButton />
+          <IconButton icon="add" label={t('classes.new')} onPress={startCreating} />
+        </>
+      }
     >
       <List
         query={query}

@@ -22,6 +22,7 @@ const day = 24 * time.Hour
 var steps = []func(s *seeder){
 	seedSchool,
 	seedLessons,
+	seedAssistant,
 	seedWordBook,
 	seedOpenAnswers,
 	seedWordListDraft,

@@ -29,3 +29,8 @@ func writeJSON(c *gin.Context, status int, value any) error {
 	}
 	return err
 }
+
+// bindValidatedBody fills target from the JSON body that the guard has validated, for a raw handler.
+func bindValidatedBody(c *gin.Context, target any) error {
+	return runtime.BindJSONValue(c.Request.Body.(interface{ ValidatedValue() any }).ValidatedValue(), target)
+}

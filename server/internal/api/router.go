@@ -57,6 +57,7 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 // registerRawRoutes adds the operations that openapi.yaml tags as raw.
 func (s *Server) registerRawRoutes(routes gin.IRoutes) {
 	routes.GET("/events", s.streamEvents)
+	routes.POST("/ai/chat", s.handleRaw(s.sendChatMessage))
 	routes.PUT("/files/:id", s.handleRaw(s.uploadFile))
 	routes.POST("/word-lists/file", s.handleRaw(s.parseWordListFile))
 	routes.GET(storage.MediaPrefix+"/:name", s.handleRaw(s.requireSignature),

@@ -5,6 +5,7 @@ import (
 
 	"tongzhuo/server/internal/account"
 	"tongzhuo/server/internal/assignment"
+	"tongzhuo/server/internal/assistant"
 	"tongzhuo/server/internal/authoring"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
@@ -26,6 +27,7 @@ type Server struct {
 
 	Accounts    *account.Service
 	Assignments *assignment.Service
+	Assistant   *assistant.Service
 	Authoring   *authoring.Service
 	Classes     *classroom.Service
 	Events      *events.Bus

@@ -7,6 +7,7 @@ import (
 	"tongzhuo/server/internal/aiquota"
 	"tongzhuo/server/internal/api"
 	"tongzhuo/server/internal/assignment"
+	"tongzhuo/server/internal/assistant"
 	"tongzhuo/server/internal/authoring"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
@@ -43,6 +44,11 @@ func (a *App) buildServices(options Options) error {
 	services.Assignments = assignment.NewService(a.DB, files, services.Submissions, a.Events)
 	services.Marking = marking.NewService(a.AI, a.AIQuota)
 	services.Synthesis = synthesis.NewService(a.DB, a.AI, config.AI, files, a.AIQuota)
+
+	services.Assistant = &assistant.Service{
+		DB: a.DB, Provider: a.AI, Quota: a.AIQuota, Files: files, Logger: options.Logger, Now: now,
+		Synthesis: services.Synthesis,
+	}
 
 	worker, err := marking.NewWorker(marking.WorkerOptions{
 		Config: config.Marking, DB: a.DB, Redis: a.Redis, Queue: config.RedisPrefix + ":marking",

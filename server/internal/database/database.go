@@ -7,6 +7,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/pressly/goose/v3"
@@ -94,4 +95,12 @@ func RequireAffected(result *gorm.DB, resource string) error {
 		return apperror.NewNotFound(resource)
 	}
 	return nil
+}
+
+// WhereSearchMatches keeps the rows whose lower-case search_text column contains each word of searchQuery.
+func WhereSearchMatches(query *gorm.DB, searchQuery string) *gorm.DB {
+	for word := range strings.FieldsSeq(strings.ToLower(searchQuery)) {
+		query = query.Where("strpos(search_text, ?) > 0", word)
+	}
+	return query
 }

@@ -34,10 +34,7 @@ var newestExerciseFirst = database.PageOrder[model.Exercise]{
 
 // ListExercises searches a teacher's Library. Each word of the query must occur in an exercise's text.
 func (l *Library) ListExercises(ctx context.Context, teacher *model.User, params contract.ListExercisesParams) (contract.ExercisePage, error) {
-	query := l.db.WithContext(ctx).Where("owner_id = ?", teacher.ID)
-	for word := range strings.FieldsSeq(strings.ToLower(params.Query)) {
-		query = query.Where("strpos(search_text, ?) > 0", word)
-	}
+	query := database.WhereSearchMatches(l.db.WithContext(ctx).Where("owner_id = ?", teacher.ID), params.Query)
 	if params.Type != "" {
 		query = query.Where("type = ?", params.Type)
 	}
