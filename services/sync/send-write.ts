@@ -10,7 +10,7 @@ const UPLOAD_TIMEOUT_MS = 300_000;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** A stored request was checked against the API's types when it was enqueued. */
-const sendRequest = api.request as unknown as (
+type SendRequest = (
   method: string,
   path: string,
   options: object,
@@ -45,6 +45,8 @@ export async function sendWrite(write: QueuedWrite, files: FileStore): Promise<S
       const message = `recording ${write.audioFileKey} is not in the file store`;
       return { outcome: 'refused', error: { status: 0, code: 'recording_missing', message } };
     }
+    // `configureApi` replaces the methods of `api`, so this one is read at each call.
+    const sendRequest = api.request as unknown as SendRequest;
     const data = await unwrap(sendRequest(method, path, { params: { path: params }, ...options }));
     return { outcome: 'accepted', data };
   } catch (error) {
