@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     'expo-localization',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     [

@@ -25,7 +25,8 @@ export function ListenButton({
   const { t } = useTranslation('audio');
   const rate = slow ? SLOW_PLAYBACK_RATE : 1;
   const { isPlaying, toggle } = useAudioToggle({ ...source, rate });
-  const icon = isPlaying ? 'stop' : 'volume-high';
+  const idleIcon = slow ? 'speedometer-outline' : 'volume-high';
+  const icon = isPlaying ? 'stop' : idleIcon;
 
   if (label) {
     return <Button variant="secondary" size="small" icon={icon} label={label} onPress={toggle} />;

@@ -9,6 +9,7 @@ import { SpeechTip } from './speech-tip';
 import { VoiceBubble } from '@/components/audio/voice-bubble';
 import type { ExerciseViewProps } from '@/components/exercises/types';
 import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useSpeechAttempt } from '@/hooks/use-speech-attempt';
 import { listProblems } from '@/utils/speech-problems';
@@ -37,6 +38,7 @@ export function FreeSpeechView({
   return (
     <RecordedAnswerFrame attempt={attempt} deniedContent={deniedContent}>
       {children}
+      {attempt.needsRecording && <Notice pose="listen" message={t('guidance.free')} />}
       {result && (
         <Card>
           <SectionLabel label={t('transcript')} />

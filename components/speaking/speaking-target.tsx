@@ -5,10 +5,11 @@ import { ListenButton } from '@/components/audio/listen-button';
 import { AnnotatedText, type AnnotatedTextProps } from '@/components/chinese/annotated-text';
 import { ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
 import { spacing } from '@/constants/theme';
 import { inferSpeakingMode } from '@/utils/speaking-text';
 
-const TEXT_SIZES = { char: 72, word: 48, sentence: 32, passage: 24 };
+const TEXT_SIZES = { char: 72, word: 48, sentence: 34, passage: 24 };
 
 interface SpeakingTargetProps extends Pick<
   AnnotatedTextProps,
@@ -20,7 +21,7 @@ interface SpeakingTargetProps extends Pick<
 
 /** The text to say, with buttons to hear it first. */
 export function SpeakingTarget({ modelUrl, canListen = true, ...textProps }: SpeakingTargetProps) {
-  const { t } = useTranslation('audio');
+  const { t } = useTranslation(['audio', 'speaking']);
   const { text } = textProps;
   const mode = inferSpeakingMode(text);
   const isPassage = mode === 'passage';
@@ -41,8 +42,13 @@ export function SpeakingTarget({ modelUrl, canListen = true, ...textProps }: Spe
         />
       </Card>
       {!isPassage && listenButtons}
+      {!isPassage && canListen && (
+        <Notice pose="listen" message={t('speaking:guidance.readAloud')} />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ roomy: { paddingVertical: spacing.xl } });
+const styles = StyleSheet.create({
+  roomy: { minHeight: 180, justifyContent: 'center', paddingVertical: spacing.xl },
+});

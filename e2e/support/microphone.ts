@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { join } from 'node:path';
 
 /** See server/test/recordings for what each one says. */
@@ -25,13 +25,13 @@ export function allowMicrophone(page: Page): Promise<void> {
 }
 
 /** Waits until the running recording holds `seconds` of audio, from 1 to 9. */
-export async function waitForRecording(page: Page, seconds: number): Promise<void> {
+export async function waitForRecording(page: Page | Locator, seconds: number): Promise<void> {
   const reached = new RegExp(`0:(0[${seconds}-9]|[1-5]\\d)`);
   await page.getByTestId('recording-timer').filter({ hasText: reached }).waitFor();
 }
 
 export async function recordFor(
-  page: Page,
+  page: Page | Locator,
   seconds: number,
   labels = { start: 'Record', stop: 'Stop recording' },
 ): Promise<void> {

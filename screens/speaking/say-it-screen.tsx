@@ -8,7 +8,6 @@ import { SpeechFeedback } from '@/components/speaking/speech-feedback';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { useSpeechAttempt } from '@/hooks/use-speech-attempt';
 import type { ScreenProps } from '@/navigation/types';
 import { countSyllables, inferSpeakingMode, MAX_SPEAKING_SYLLABLES } from '@/utils/speaking-text';
@@ -56,7 +55,6 @@ export function SayItScreen({ route, navigation }: ScreenProps<'SayIt'>) {
         <SpeechFeedback result={attempt.result} audioUri={audioUri} words={words} />
       ) : (
         <>
-          <Text variant="prompt">{t('sayIt.instruction')}</Text>
           <SpeakingTarget
             text={text}
             words={words}
