@@ -8,7 +8,7 @@ import { useServerInfo } from '@/hooks/use-server-info';
 export function SampleLabel() {
   const { t } = useTranslation('marking');
   if (!useServerInfo()?.sampleAi) return null;
-  return <Badge label={t('sample')} tone="neutral" icon="flask-outline" style={styles.label} />;
+  return <Badge label={t('sample')} tone="info" icon="flask-outline" style={styles.label} />;
 }
 
 const styles = StyleSheet.create({
