@@ -1,5 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+
+/** The headless shell opens a page with half the CPU time of the full browser. */
+const CHROMIUM_PATHS = ['/usr/bin/chromium-headless-shell', '/usr/bin/chromium'];
 
 /** See server/test/recordings for what each one says. */
 type RecordingName = 'tea' | 'tea-falling-tone' | 'study';
@@ -11,9 +15,11 @@ export function getRecordingPath(name: RecordingName): string {
 /** Chromium plays the recording once into each microphone stream that a page opens. */
 export function buildLaunchOptions(name: RecordingName) {
   return {
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: process.env.CHROMIUM_PATH ?? CHROMIUM_PATHS.find((path) => existsSync(path)),
     args: [
+      '--disable-gpu',
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
       `--use-file-for-fake-audio-capture=${getRecordingPath(name)}%noloop`,
     ],
   };
