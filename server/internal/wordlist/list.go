@@ -140,6 +140,8 @@ func readWord(r row, roles []Role) (Word, Cause) {
 
 	word, isPinyinValid := CompleteWord(head.text, pinyin, meaning)
 	switch {
+	case len(word.Syllables) != chinese.CountHan(word.Text):
+		return Word{}, CauseNotAWord
 	case word.Meaning == "":
 		return Word{}, CauseNoMeaning
 	case utf8.RuneCountInString(word.Meaning) > MaxMeaningLength:

@@ -26,7 +26,12 @@ func toTonelessLetters(pinyin string) string {
 // isReadingOf reports whether pinyin, ignoring tones, spells a reading of each character of word.
 // This tells pinyin from a meaning that happens to be a syllable, as in "他 he".
 func isReadingOf(word, pinyin string) bool {
-	remainders := []string{toTonelessLetters(pinyin)}
+	letters := toTonelessLetters(pinyin)
+	// Some readings occur in one word only, as the shi of 钥匙 does.
+	if slices.ContainsFunc(chinese.Lookup(word), func(entry chinese.Entry) bool { return isSpelledAs(entry, letters) }) {
+		return true
+	}
+	remainders := []string{letters}
 	for _, character := range chinese.Simplify(word) {
 		spellings := listSpellings(character)
 		var next []string
@@ -99,7 +104,9 @@ func findEntry(entries []chinese.Entry, syllables []chinese.Syllable, pinyin str
 	}); index >= 0 {
 		return index
 	}
-	return max(0, slices.IndexFunc(entries, func(entry chinese.Entry) bool {
-		return toTonelessLetters(chinese.FormatNumbered(entry.Syllables)) == letters
-	}))
+	return max(0, slices.IndexFunc(entries, func(entry chinese.Entry) bool { return isSpelledAs(entry, letters) }))
+}
+
+func isSpelledAs(entry chinese.Entry, tonelessLetters string) bool {
+	return toTonelessLetters(chinese.FormatNumbered(entry.Syllables)) == tonelessLetters
 }

@@ -2,12 +2,18 @@ package wordlist
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 
 	"tongzhuo/server/internal/chinese"
 )
 
-const edgePunctuation = " -–—=:：,，;；、/|→>"
+const (
+	edgePunctuation = " -–—=:：,，;；、/|→>"
+	// maxStackedLines is a word, its pinyin, its part of speech and its meaning.
+	maxStackedLines = 4
+	maxQuotedWords  = 1
+)
 
 var (
 	// A word with its bracketed notes, inside a typed line.
@@ -27,7 +33,7 @@ var (
 // entries gives several rows with the same number; a line that holds no entry stays as one cell.
 func splitTypedRows(lines []row) []row {
 	var rows []row
-	for _, line := range lines {
+	for _, line := range joinStackedLines(lines) {
 		for _, cells := range splitTypedLine(line.joinCells()) {
 			rows = append(rows, row{number: line.number, cells: cells})
 		}
@@ -36,6 +42,38 @@ func splitTypedRows(lines []row) []row {
 		}
 	}
 	return rows
+}
+
+// joinStackedLines joins the lines of a list that has each word, pinyin and meaning on a line of its
+// own, as text copied from a web page or a PDF does. Every word must have the same number of lines
+// below it; in a list with meanings above the words, the last one does not.
+func joinStackedLines(lines []row) []row {
+	var wordIndexes []int
+	for index, line := range lines {
+		if text := line.joinCells(); chinese.ContainsHan(text) && (len(wordIndexes) > 0 || !titlePattern.MatchString(text)) {
+			wordIndexes = append(wordIndexes, index)
+		}
+	}
+	if len(wordIndexes) < 2 {
+		return lines
+	}
+	entryLineCount := wordIndexes[1] - wordIndexes[0]
+	if entryLineCount == 1 || entryLineCount > maxStackedLines || len(lines)-wordIndexes[0] != entryLineCount*len(wordIndexes) {
+		return lines
+	}
+
+	joined := slices.Clone(lines[:wordIndexes[0]])
+	for entry := range slices.Chunk(lines[wordIndexes[0]:], entryLineCount) {
+		if _, isWord := parseHeadword(entry[0].joinCells()); !isWord {
+			return lines
+		}
+		merged := row{number: entry[0].number}
+		for _, line := range entry {
+			merged.cells = append(merged.cells, line.cells...)
+		}
+		joined = append(joined, merged)
+	}
+	return joined
 }
 
 func splitTypedLine(line string) [][]string {
@@ -58,7 +96,9 @@ func splitTypedLine(line string) [][]string {
 			}
 			continue
 		}
-		entries = append(entries, splitEntry(entry))
+		for _, column := range splitSideBySideEntries(entry) {
+			entries = append(entries, splitEntry(column))
+		}
 	}
 	return entries
 }
@@ -87,6 +127,36 @@ func splitEntries(text string) []string {
 	for _, match := range entryBoundaryPattern.FindAllStringSubmatchIndex(text, MaxRows+maxPreambleRows+1) {
 		entries = append(entries, text[start:match[0]])
 		start = match[2]
+	}
+	return append(entries, text[start:])
+}
+
+// splitSideBySideEntries splits entries with only a space between them, as on a page in two columns.
+// A meaning may quote a Chinese word, so a word starts an entry only if its pinyin follows it or
+// the text has more words than a meaning would quote.
+func splitSideBySideEntries(text string) []string {
+	var words [][]int
+	for _, bounds := range typedWordPattern.FindAllStringIndex(text, MaxRows+maxPreambleRows+1) {
+		if bounds[0] == 0 || text[bounds[0]-1] == ' ' && !partOfSpeechPattern.MatchString(text[bounds[0]:]) {
+			words = append(words, bounds)
+		}
+	}
+	if len(words) == 0 || words[0][0] > 0 {
+		return []string{text}
+	}
+
+	var entries []string
+	start := 0
+	for index, bounds := range words[1:] {
+		end := len(text)
+		if index+2 < len(words) {
+			end = words[index+2][0]
+		}
+		followsOtherText := hasLetter(text[words[index][1]:bounds[0]])
+		if followsOtherText && (len(words) > maxQuotedWords+1 || splitEntry(text[bounds[0]:end])[1] != "") {
+			entries = append(entries, text[start:bounds[0]])
+			start = bounds[0]
+		}
 	}
 	return append(entries, text[start:])
 }

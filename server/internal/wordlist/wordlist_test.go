@@ -7,6 +7,7 @@ import (
 	"image/png"
 	"os"
 	"path/filepath"
+	"slices"
 	"strings"
 	"testing"
 	"unicode/utf8"
@@ -123,6 +124,8 @@ func TestParseTextReadsEntryForms(t *testing.T) {
 		"第三课 生词\n1、苹果 píngguǒ n. apple\n2、银行 （名） yínháng bank",
 		"生词 拼音 意思\n苹果 pínɡɡuǒ apple\n银行 yínhánɡ bank",
 		"生词：苹果、银行",
+		"苹果 píngguǒ 名 apple 银行 yínháng 名 bank",
+		"第三课\n苹果\npíngguǒ\napple\n\n银行\nyínháng\nbank",
 		"苹果，píngguǒ，apple\n银行，yínháng，bank",
 		"苹果\tpíngguǒ - apple\n银行\tyínháng - bank",
 		"1\t苹果\t蘋果\tpíngguǒ\tn.\tapple\t我吃苹果。\n2\t银行\t銀行\tyínháng\tn.\tbank\t我去银行。",
@@ -135,6 +138,36 @@ func TestParseTextReadsEntryForms(t *testing.T) {
 			assert.Empty(t, list.Problems)
 		})
 	}
+}
+
+func TestParseTextDoesNotPairWordWithNextWordsMeaning(t *testing.T) {
+	assert.Equal(t, expectedWords[:2], formatWords(parseText(t, "Apfel\n苹果\nBank\n银行")))
+}
+
+func TestCompleteWordAcceptsThePinyinThatImportReturns(t *testing.T) {
+	for entries := range slices.Chunk(chinese.ListCommonEntries(8000), wordlist.MaxRows) {
+		var text strings.Builder
+		for _, entry := range entries {
+			fmt.Fprintf(&text, "%s\t%s\tmeaning of it\n", entry.Simplified, chinese.FormatNumbered(entry.Syllables))
+		}
+		list := parseText(t, text.String())
+		assert.Len(t, list.Words, len(entries))
+		assert.Empty(t, list.Problems)
+		for _, word := range list.Words {
+			pinyin := chinese.FormatMarked(word.Syllables)
+			completed, isPinyinValid := wordlist.CompleteWord(word.Text, pinyin, "")
+			assert.True(t, isPinyinValid, "%s %s", word.Text, pinyin)
+			assert.Equal(t, pinyin, chinese.FormatMarked(completed.Syllables))
+		}
+	}
+}
+
+func TestParseTextSplitsEntriesTypedOnOneLine(t *testing.T) {
+	assert.Equal(t, expectedWords[:3], formatWords(parseText(t, "苹果 apple 银行 bank 朋友 friend")))
+}
+
+func TestParseTextKeepsChineseQuotedInMeaning(t *testing.T) {
+	assert.Equal(t, []string{"本|běn|measure word for 书 and magazines"}, formatWords(parseText(t, "本 measure word for 书 and magazines")))
 }
 
 func TestParseTextKeepsMeaningThatLooksLikePinyin(t *testing.T) {
