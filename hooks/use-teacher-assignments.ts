@@ -149,3 +149,10 @@ export function useCopyAssignment(assignmentId: string) {
     onSuccess: useReloadClassAssignments(),
   });
 }
+
+export function useSendAssignmentWords(assignmentId: string) {
+  return useMutation({
+    mutationFn: () =>
+      unwrap(api.POST('/assignments/{id}/word-books', { params: toParams(assignmentId) })),
+  });
+}

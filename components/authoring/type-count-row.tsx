@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TYPE_ILLUSTRATIONS } from '@/components/library/type-illustrations';
+import { TYPE_ILLUSTRATIONS } from '@/components/exercises/type-illustrations';
 import { IconButton } from '@/components/ui/icon-button';
 import { Illustration } from '@/components/ui/illustration';
 import { GroupRow } from '@/components/ui/row-group';

@@ -1,9 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 
+import { getExerciseIllustration } from '@/components/exercises/type-illustrations';
 import { QueuedBadge } from '@/components/sync/queued-badge';
 import { Badge } from '@/components/ui/badge';
-import { IllustrationTile, type IllustrationName } from '@/components/ui/illustration';
+import { IllustrationTile } from '@/components/ui/illustration';
 import { Row } from '@/components/ui/row';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -11,21 +12,7 @@ import type { Schemas } from '@/services/api/client';
 import type { HomeworkEntry } from '@/services/sync/homework-entries';
 import { getDisplayScore } from '@/services/sync/submission-result';
 
-const TYPE_ILLUSTRATIONS: Record<Schemas['ExerciseType'], IllustrationName> = {
-  truefalse: 'balance-scale',
-  choice: 'open-book',
-  match: 'puzzle-piece',
-  order: 'brick',
-  free: 'pencil',
-  composition: 'memo',
-  dialogue: 'speech-balloon',
-  speaking: 'studio-microphone',
-};
 const DAYS_PER_WEEK = 7;
-
-function getIllustration({ mainType = 'choice', mainSkill }: Schemas['Assignment']) {
-  return mainSkill === 'listen' ? 'headphone' : TYPE_ILLUSTRATIONS[mainType];
-}
 
 function DueBadge({ dueAt, now }: { dueAt: string; now: Date }) {
   const { formatDistanceToNow, formatRelativeDate, formatTime, formatWeekday } = useFormatters();
@@ -80,7 +67,11 @@ export function HomeworkRow({ entry, now, onPress }: HomeworkRowProps) {
     <Row
       title={assignment.title}
       subtitle={getSubtitle()}
-      leading={<IllustrationTile name={getIllustration(assignment)} />}
+      leading={
+        <IllustrationTile
+          name={getExerciseIllustration(assignment.mainType ?? 'choice', assignment.mainSkill)}
+        />
+      }
       trailing={<HomeworkStatus entry={entry} now={now} />}
       onPress={onPress}
     />

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getExerciseIllustration } from '@/components/exercises/type-illustrations';
 import { IllustrationTile } from '@/components/ui/illustration';
 import { RaisedPressable, type RaisedPressableProps } from '@/components/ui/raised-pressable';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/client';
 import { getExerciseHeadline } from '@/utils/exercise-content';
-
-import { TYPE_ILLUSTRATIONS } from './type-illustrations';
 
 interface ExerciseRowProps extends RaisedPressableProps {
   exercise: Schemas['Exercise'];
@@ -37,7 +36,7 @@ export function ExerciseRow({ exercise, number, accessory, ...pressableProps }: 
   return (
     <View>
       <RaisedPressable {...pressableProps} faceStyle={styles.face}>
-        <IllustrationTile name={TYPE_ILLUSTRATIONS[exercise.type]} size={44} />
+        <IllustrationTile name={getExerciseIllustration(exercise.type, exercise.skill)} size={44} />
         <View style={styles.texts}>
           <Text variant="captionStrong" color="textSecondary">
             {[...new Set([number, typeName, skillName])].filter(Boolean).join(' · ')}
@@ -46,7 +45,7 @@ export function ExerciseRow({ exercise, number, accessory, ...pressableProps }: 
             {headline}
           </Text>
           {details.filter(Boolean).map((detail, index) => (
-            <Text key={index} variant="caption" color="textSecondary" numberOfLines={2}>
+            <Text key={index} color="textSecondary" numberOfLines={2}>
               {detail}
             </Text>
           ))}

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { EXERCISE_FORMS } from '@/components/editor/exercise-forms';
+import { TYPE_ILLUSTRATIONS } from '@/components/exercises/type-illustrations';
 import { IllustrationTile } from '@/components/ui/illustration';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import type { Schemas } from '@/services/api/client';
 import { EXERCISE_TYPES } from '@/utils/exercise-content';
-
-import { TYPE_ILLUSTRATIONS } from './type-illustrations';
 
 interface ExerciseTypeSheetProps {
   visible: boolean;

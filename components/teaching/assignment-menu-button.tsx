@@ -11,6 +11,7 @@ import { showErrorToast } from '@/services/toast';
 
 import { CopyAssignmentSheet } from './copy-assignment-sheet';
 import { DueDateSheet } from './due-date-sheet';
+import { SendWordsSheet } from './send-words-sheet';
 
 /** The header menu of an assignment in any state. */
 export function AssignmentMenuButton({ assignment }: { assignment: Schemas['Assignment'] }) {
@@ -20,7 +21,7 @@ export function AssignmentMenuButton({ assignment }: { assignment: Schemas['Assi
   const confirm = useConfirm();
   const closeAssignment = useCloseAssignment(assignment.id);
   const deleteAssignment = useDeleteAssignment(assignment.id);
-  const [openSheet, setOpenSheet] = useState<'dueDate' | 'copy'>();
+  const [openSheet, setOpenSheet] = useState<'dueDate' | 'copy' | 'wordBooks'>();
 
   async function confirmClosing() {
     const isConfirmed = await confirm({
@@ -52,6 +53,7 @@ export function AssignmentMenuButton({ assignment }: { assignment: Schemas['Assi
   };
   const changeDueDate = { label: t('dueDate.change'), onPress: () => setOpenSheet('dueDate') };
   const copy = { label: t('copy.title'), onPress: () => setOpenSheet('copy') };
+  const sendWords = { label: t('wordBooks.title'), onPress: () => setOpenSheet('wordBooks') };
   const close = {
     label: t('assignment.close'),
     isDestructive: true,
@@ -63,9 +65,9 @@ export function AssignmentMenuButton({ assignment }: { assignment: Schemas['Assi
     onPress: () => void confirmDeletion(),
   };
   const actionsByStatus = {
-    draft: [copy, deleteDraft],
-    published: [preview, changeDueDate, copy, close],
-    closed: [preview, copy],
+    draft: [copy, sendWords, deleteDraft],
+    published: [preview, changeDueDate, copy, sendWords, close],
+    closed: [preview, copy, sendWords],
   };
 
   const sheetProps = { assignment, onClose: () => setOpenSheet(undefined) };
@@ -80,6 +82,7 @@ export function AssignmentMenuButton({ assignment }: { assignment: Schemas['Assi
       />
       {openSheet === 'dueDate' && <DueDateSheet {...sheetProps} />}
       {openSheet === 'copy' && <CopyAssignmentSheet {...sheetProps} />}
+      {openSheet === 'wordBooks' && <SendWordsSheet {...sheetProps} />}
     </>
   );
 }

@@ -34,7 +34,14 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
   return (
     <>
       <Card tone="primary">
-        <Text variant="label">{t('joinCode.label')}</Text>
+        <View style={styles.line}>
+          <Text variant="label" style={styles.label}>
+            {t('joinCode.label')}
+          </Text>
+          <Text variant="caption" aria-hidden>
+            {t('joinCode.copyHint')}
+          </Text>
+        </View>
         <View style={styles.line}>
           <Pressable
             role="button"
@@ -110,6 +117,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   code: { flexGrow: 1, flexBasis: 200 },
   tiles: { flexDirection: 'row', gap: spacing.xs },
+  label: { flexGrow: 1 },
   pressed: { opacity: 0.7 },
   tile: {
     flex: 1,

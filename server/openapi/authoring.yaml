@@ -143,6 +143,20 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/AssignmentCopies' }
         default: { $ref: '#/components/responses/Failure' }
+  /assignments/{id}/word-books:
+    post:
+      operationId: sendAssignmentWords
+      summary: Adds an assignment's words to the word book of each student in its class
+      x-role: teacher
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SentWords' }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
     ColumnRole: { type: string, enum: [word, pinyin, meaning, ignored] }

@@ -69,3 +69,10 @@ func (s *Server) CopyAssignment(ctx context.Context, request CopyAssignmentReque
 	copies, err := s.Authoring.CopyAssignment(ctx, user, request.ID, *request.Body)
 	return CopyAssignment201JSONResponse(copies), err
 }
+
+// SendAssignmentWords serves POST /assignments/{id}/word-books.
+func (s *Server) SendAssignmentWords(ctx context.Context, request SendAssignmentWordsRequestObject) (SendAssignmentWordsResponseObject, error) {
+	ctx, user := getCaller(ctx)
+	sent, err := s.Authoring.SendWords(ctx, user, request.ID)
+	return SendAssignmentWords200JSONResponse(sent), err
+}

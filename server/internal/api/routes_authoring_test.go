@@ -36,7 +36,8 @@ func init() {
 		"POST /classes/{id}/ai-drafts": {teacherOnly, true, func(f fixture) (string, any) {
 			return fmt.Sprintf("/classes/%s/ai-drafts", f.Class.ID), buildAIDraftInput(f)
 		}},
-		"GET /assignments/{id}/source": {teacherOnly, true, useAssignment("/assignments/%s/source", nil)},
+		"GET /assignments/{id}/source":      {teacherOnly, true, useAssignment("/assignments/%s/source", nil)},
+		"POST /assignments/{id}/word-books": {teacherOnly, true, useAssignment("/assignments/%s/word-books", nil)},
 		"POST /assignments/{id}/copies": {teacherOnly, true, func(f fixture) (string, any) {
 			return fmt.Sprintf("/assignments/%s/copies", f.Assignment.ID),
 				contract.AssignmentCopyInput{ClassIds: []uuid.UUID{f.Teacher.CreateClass().ID}, DueAt: time.Now()}

@@ -60,7 +60,7 @@ func (a *App) buildServices(options Options) error {
 	services.Submissions.AddPendingListener(worker.Enqueue)
 	a.workers = append(a.workers, worker.Run)
 
-	services.Authoring = authoring.NewService(a.DB, services.Assignments, a.AI, a.AIQuota)
+	services.Authoring = authoring.NewService(a.DB, services.Assignments, services.Vocabulary, a.AI, a.AIQuota)
 	services.Placement = placement.NewService(a.DB, services.Submissions, a.AI, a.AIQuota, now)
 	services.Practice = practice.NewService(practice.Options{
 		DB: a.DB, Submissions: services.Submissions, AI: a.AI, Quota: a.AIQuota,

@@ -18,19 +18,21 @@ import (
 	"tongzhuo/server/internal/exercise"
 	"tongzhuo/server/internal/model"
 	"tongzhuo/server/internal/submission"
+	"tongzhuo/server/internal/vocabulary"
 )
 
 // Service generates and copies assignments.
 type Service struct {
 	db          *gorm.DB
 	assignments *assignment.Service
+	wordBooks   *vocabulary.Service
 	provider    *ai.Client
 	quota       *aiquota.Quota
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, assignments *assignment.Service, provider *ai.Client, quota *aiquota.Quota) *Service {
-	return &Service{db: db, assignments: assignments, provider: provider, quota: quota}
+func NewService(db *gorm.DB, assignments *assignment.Service, wordBooks *vocabulary.Service, provider *ai.Client, quota *aiquota.Quota) *Service {
+	return &Service{db: db, assignments: assignments, wordBooks: wordBooks, provider: provider, quota: quota}
 }
 
 // assignmentSource records how a generated assignment was made.

@@ -202,3 +202,16 @@ func TestGetSourceExtractsWordsOfHandBuiltAssignment(t *testing.T) {
 	source := testapp.Call[contract.AssignmentSource](s.teacher, "GET", fmt.Sprintf("/assignments/%s/source", draft.Assignment.ID), nil)
 	assert.Equal(t, []string{"喜欢", "咖啡"}, source.Words)
 }
+
+func TestSendWordsGivesStudentsTheTeachersMeanings(t *testing.T) {
+	s := startSchool(t)
+	student := s.CreateStudent()
+	student.JoinClass(s.class)
+
+	sent := testapp.Call[contract.SentWords](s.teacher, "POST", fmt.Sprintf("/assignments/%s/word-books", s.createWordDraft().Assignment.ID), nil)
+
+	assert.Equal(t, contract.SentWords{WordCount: 3, StudentCount: 1}, sent)
+	var meaning string
+	require.NoError(t, s.DB.Table("saved_words").Where("user_id = ? AND text = ?", student.ID, "苹果").Pluck("meaning", &meaning).Error)
+	assert.Equal(t, "Apfel", meaning)
+}

@@ -1,0 +1,146 @@
+import type { Locator, Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+
+import { createClass, createHomework, createUser, getData, type TestUser } from './support/api';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+
+const WORDS =
+  '苹果 香蕉 西瓜 米饭 面条 饺子 咖啡 牛奶 茶 水 商店 银行 医院 学校 朋友 老师 喜欢 便宜 出租车 一点儿'.split(
+    ' ',
+  );
+const WORD_LIST_DIRECTORY = join(__dirname, '../server/internal/wordlist/testdata');
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+async function loadOnlyHomework(student: TestUser) {
+  const { items } = await getData(student.api.GET('/assignments'));
+  expect(items).toHaveLength(1);
+  const params = { path: { id: items[0]?.assignment.id ?? '' } };
+  return getData(student.api.GET('/assignments/{id}', { params }));
+}
+
+async function createSchool() {
+  const [teacher, student] = await Promise.all([createUser('teacher'), createUser('student')]);
+  const classroom = await createClass(teacher, [student]);
+  return { teacher, student, classPath: `/classes/${classroom.id}` };
+}
+
+test.describe('authoring', () => {
+  test('publishes four skills from 20 pasted words in at most 8 taps, with the AI down', async ({
+    page,
+    openApp,
+    request,
+  }) => {
+    const { teacher, student } = await createSchool();
+    // An outage applies to the AI requests that contain its text, so parallel tests are unaffected.
+    const outageUrl = `${API_URL}/dev/provider/outages/${encodeURIComponent('出租车')}`;
+    await request.put(outageUrl);
+    await openApp({ user: teacher });
+    await page.evaluate((text) => navigator.clipboard.writeText(text), WORDS.join('\n'));
+    let tapCount = 0;
+    const tap = (target: Locator) => {
+      tapCount += 1;
+      return target.click();
+    };
+
+    await tap(getButton(page, /Chinese 2B/));
+    await tap(getButton(page, 'New assignment'));
+    await tap(getButton(page, 'Paste'));
+    await tap(getButton(page, 'Continue'));
+    await tap(getButton(page, 'Make homework from 20 words'));
+    await tap(getButton(page, 'Publish'));
+    await tap(getButton(page, 'Publish now'));
+
+    await expect(page.getByText('0 of 1 handed in')).toBeVisible();
+    await request.delete(outageUrl);
+    const { exercises } = await loadOnlyHomework(student);
+    expect(tapCount).toBeLessThanOrEqual(8);
+    expect(new Set(exercises.map(({ skill }) => skill))).toEqual(
+      new Set(['listen', 'speak', 'read', 'write']),
+    );
+    expect(exercises.flatMap(({ pairs = [] }) => pairs.map(({ left }) => left))).toEqual(WORDS);
+  });
+
+  test('imports a GB18030 file and reassigns a column', async ({ page, openApp }) => {
+    const { teacher, classPath } = await createSchool();
+    await openApp({ user: teacher, path: classPath });
+    await getButton(page, 'New assignment').click();
+    const fileChooser = page.waitForEvent('filechooser');
+    await getButton(page, 'File').click();
+    await (await fileChooser).setFiles(join(WORD_LIST_DIRECTORY, 'excel-gb18030.csv'));
+    await expect(page.getByRole('checkbox', { name: /一点儿.*a little, a bit/ })).toBeChecked();
+
+    await getButton(page, 'Adjust import').click();
+    const thirdColumn = page.getByRole('group', { name: 'Column 3' });
+    await thirdColumn.getByRole('checkbox', { name: 'Skip' }).click();
+    await getButton(page, 'Done').click();
+
+    await expect(page.getByRole('checkbox', { name: /一点儿\s*yìdiǎnr\s*a bit/ })).toBeChecked();
+  });
+
+  test('regenerates and drops exercises of an AI draft before publishing', async ({
+    page,
+    openApp,
+  }) => {
+    const { teacher, student, classPath } = await createSchool();
+    await openApp({ user: teacher, path: classPath });
+    await getButton(page, 'New assignment').click();
+    await page.getByRole('tab', { name: 'AI draft' }).click();
+    await page.getByLabel('Topic or lesson text').fill('Ordering food');
+    await getButton(page, 'Draft 6 exercises').click();
+    const firstExercise = page.getByTestId('draft-exercise').first();
+    const originalText = await firstExercise.innerText();
+
+    await getButton(page, 'Options for exercise 1').click();
+    await getButton(page, 'Regenerate').click();
+    await expect(firstExercise).not.toHaveText(originalText, { useInnerText: true });
+    await getButton(page, 'Options for exercise 2').click();
+    await getButton(page, 'Drop').click();
+    await page
+      .getByRole('dialog', { name: 'Drop this exercise?' })
+      .getByText('Drop', { exact: true })
+      .click();
+    await expect(page.getByText('Exercises · 5')).toBeVisible();
+    await getButton(page, 'Publish').click();
+    await getButton(page, 'Publish now').click();
+
+    await expect(page.getByText('0 of 1 handed in')).toBeVisible();
+    expect((await loadOnlyHomework(student)).exercises).toHaveLength(5);
+  });
+
+  test('keeps the topic when the AI is down', async ({ page, openApp, request }) => {
+    const { teacher, classPath } = await createSchool();
+    const topic = randomUUID();
+    await request.put(`${API_URL}/dev/provider/outages/${topic}`);
+    await openApp({ user: teacher, path: classPath });
+    await getButton(page, 'New assignment').click();
+    await page.getByRole('tab', { name: 'AI draft' }).click();
+    await page.getByLabel('Topic or lesson text').fill(topic);
+
+    await getButton(page, 'Draft 6 exercises').click();
+
+    await expect(page.getByText('Word list makes homework without AI')).toBeVisible();
+    await expect(page.getByLabel('Topic or lesson text')).toHaveValue(topic);
+  });
+
+  test('copies a published assignment to another class', async ({ page, openApp }) => {
+    const { teacher, classId } = await createHomework([
+      { type: 'truefalse', skill: 'read', prompt: '茶 means tea.', answer: { value: true } },
+    ]);
+    const otherStudent = await createUser('student');
+    await createClass(teacher, [otherStudent], 'Chinese 2C');
+    await openApp({ user: teacher, path: `/classes/${classId}` });
+
+    await getButton(page, /At the restaurant/).click();
+    await getButton(page, 'Assignment options').click();
+    await getButton(page, 'Copy to other classes').click();
+    await page.getByRole('checkbox', { name: /Chinese 2C/ }).click();
+    await getButton(page, 'Copy').click();
+
+    await expect(page.getByText('Copied to 1 class')).toBeVisible();
+    expect((await loadOnlyHomework(otherStudent)).assignment.title).toBe('At the restaurant');
+  });
+});
