@@ -1,23 +1,21 @@
 import { createTranslator, listScreenStates, waitUntilSettled } from './support/catalogue';
 import { test } from './support/fixtures';
 
-const {
-  SCREENSHOT_VIEWPORT = '390x844',
-  SCREENSHOT_THEME = 'light',
-  SCREENSHOT_LANGUAGE = 'en',
-} = process.env;
-const [width = 390, height = 844] = SCREENSHOT_VIEWPORT.split('x').map(Number);
-const outputDirectory = `screenshots/${SCREENSHOT_VIEWPORT}-${SCREENSHOT_THEME}-${SCREENSHOT_LANGUAGE}`;
+const viewport = process.env.SCREENSHOT_VIEWPORT ?? '390x844';
+const colorScheme = process.env.SCREENSHOT_THEME === 'dark' ? 'dark' : 'light';
+const language = process.env.SCREENSHOT_LANGUAGE ?? 'en';
+const [width = 390, height = 844] = viewport.split('x').map(Number);
+const outputDirectory = `screenshots/${viewport}-${colorScheme}-${language}`;
 
 test.use({
   viewport: { width, height },
-  colorScheme: SCREENSHOT_THEME === 'dark' ? 'dark' : 'light',
-  language: SCREENSHOT_LANGUAGE,
+  colorScheme,
+  language,
   deviceScaleFactor: 2,
 });
 
 for (const { name, open } of listScreenStates()) {
-  test(name, async ({ page, openApp, language }) => {
+  test(name, async ({ page, openApp }) => {
     const context = { page, openApp, t: await createTranslator(language) };
     await open(context);
     await waitUntilSettled(context, name);

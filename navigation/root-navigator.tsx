@@ -1,6 +1,7 @@
 import { useSession } from '@/contexts/session-context';
 import { SyncProvider } from '@/contexts/sync-context';
 import { useConnectivity } from '@/hooks/use-connectivity';
+import { useReminderCleanup } from '@/hooks/use-reminders';
 
 import { usePendingLink } from './deep-links';
 import { SessionEffects } from './session-effects';
@@ -11,6 +12,7 @@ export function RootNavigator() {
   const { session } = useSession();
   const [pendingLink, clearPendingLink] = usePendingLink();
   useConnectivity();
+  useReminderCleanup();
 
   if (!session) return <StackNavigator />;
   return (

@@ -36,3 +36,12 @@ export const signUpSchema = z.object({
 
 export type SignInValues = z.infer<typeof signInSchema>;
 export type SignUpValues = z.infer<typeof signUpSchema>;
+
+export const displayNameSchema = z.object({ displayName });
+export const resetRequestSchema = z.object({ email });
+export const resetConfirmationSchema = z.object({
+  code: z.string().trim().min(1, 'required'),
+  newPassword: password,
+});
+export const passwordChangeSchema = z.object({ currentPassword: password, newPassword: password });
+export const accountDeletionSchema = z.object({ password });

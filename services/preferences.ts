@@ -9,7 +9,7 @@ const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   /** The last language chosen on this device; it applies while nobody is signed in. */
   language: z.string().optional().catch(undefined),
-  areRemindersEnabled: z.boolean().catch(true),
+  areRemindersEnabled: z.boolean().catch(false),
   isPinyinShown: z.boolean().catch(true),
 });
 

@@ -45,7 +45,13 @@ export function ActionSheet({
         <View style={styles.heading}>
           <View style={[styles.handle, { backgroundColor: colors.gridLine }]} />
           {!!title && (
-            <Text role="heading" variant="button" align="center" numberOfLines={1}>
+            <Text
+              role="heading"
+              variant="label"
+              color="textSecondary"
+              align="center"
+              numberOfLines={1}
+            >
               {title}
             </Text>
           )}
@@ -67,11 +73,16 @@ export function ActionSheet({
         overlay: { opacity: 1, backgroundColor: colors.scrim },
         body: [styles.body, { backgroundColor: colors.background, borderColor: colors.outline }],
         titleBox: {
-          height: title ? height + spacing.md : spacing.xl,
+          height: title ? height : spacing.xl,
           backgroundColor: colors.transparent,
         },
         buttonBox: { ...row, borderBottomWidth: 1, borderColor: colors.divider },
-        cancelButtonBox: { ...row, marginBottom: insets.bottom + spacing.sm },
+        cancelButtonBox: {
+          ...row,
+          borderTopWidth: 1,
+          borderColor: colors.divider,
+          marginBottom: insets.bottom + spacing.sm,
+        },
       }}
     />
   );

@@ -1,8 +1,15 @@
+import { createEmail } from '../support/api';
 import type { ScreenStates, StateContext } from '../support/catalogue';
 
 async function openForm({ page, openApp }: StateContext, name: string) {
   await openApp();
   await page.getByRole('button', { name }).click();
+}
+
+async function openForgotPassword(context: StateContext) {
+  await openForm(context, context.t('auth:signIn'));
+  await context.page.getByLabel(context.t('auth:email')).fill(createEmail());
+  await context.page.getByRole('button', { name: context.t('auth:reset.link') }).click();
 }
 
 export const states: ScreenStates = {
@@ -20,4 +27,10 @@ export const states: ScreenStates = {
     await context.page.getByRole('button', { name: context.t('auth:language') }).click();
   },
   'sign-in': (context) => openForm(context, context.t('auth:signIn')),
+  'forgot-password': openForgotPassword,
+  async 'reset-password'(context) {
+    await openForgotPassword(context);
+    await context.page.getByRole('button', { name: context.t('auth:reset.sendCode') }).click();
+    await context.page.getByText(context.t('auth:reset.confirmTitle')).waitFor();
+  },
 };

@@ -1,4 +1,6 @@
 import type { Routes } from '@/navigation/types';
+import { ForgotPasswordScreen } from '@/screens/auth/forgot-password-screen';
+import { ResetPasswordScreen } from '@/screens/auth/reset-password-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { SignUpScreen } from '@/screens/auth/sign-up-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
@@ -8,6 +10,8 @@ declare module '@/navigation/types' {
     Welcome: undefined;
     SignUp: undefined;
     SignIn: undefined;
+    ForgotPassword: { email: string };
+    ResetPassword: { email: string };
   }
 }
 
@@ -15,4 +19,6 @@ export const authRoutes: Routes = {
   Welcome: { component: WelcomeScreen, audience: 'signedOut' },
   SignUp: { component: SignUpScreen, audience: 'signedOut' },
   SignIn: { component: SignInScreen, audience: 'signedOut' },
+  ForgotPassword: { component: ForgotPasswordScreen, audience: 'signedOut' },
+  ResetPassword: { component: ResetPasswordScreen, audience: 'signedOut' },
 };

@@ -1,26 +1,31 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/avatar';
-import { Row } from '@/components/ui/row';
-import { GroupRow, RowGroup } from '@/components/ui/row-group';
+import { AccountSettings } from '@/components/account/account-settings';
+import { DeviceSettings } from '@/components/account/device-settings';
+import { ProfileHeader } from '@/components/account/profile-header';
+import { StudentProgress } from '@/components/account/student-progress';
+import { Badge } from '@/components/ui/badge';
 import { Screen } from '@/components/ui/screen';
 import { useProfile } from '@/contexts/session-context';
-import { useSignOut } from '@/hooks/use-account';
 
 export function MeScreen() {
-  const { t } = useTranslation(['auth', 'common']);
-  const profile = useProfile();
-  const signOut = useSignOut();
+  const { t } = useTranslation(['account', 'auth', 'common']);
+  const queryClient = useQueryClient();
+  const { role, level } = useProfile();
   return (
-    <Screen variant="tab" title={t('common:tabs.me')}>
-      <Row
-        title={profile.displayName}
-        subtitle={profile.email}
-        leading={<Avatar name={profile.displayName} />}
-      />
-      <RowGroup>
-        <GroupRow icon="log-out-outline" title={t('signOut')} onPress={signOut} />
-      </RowGroup>
+    <Screen
+      variant="tab"
+      title={t('common:tabs.me')}
+      headerEnd={
+        <Badge size="large" label={level ? t('level', { level }) : t(`auth:roles.${role}`)} />
+      }
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <ProfileHeader />
+      {role === 'student' && <StudentProgress />}
+      <DeviceSettings />
+      <AccountSettings />
     </Screen>
   );
 }

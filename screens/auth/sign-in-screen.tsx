@@ -9,14 +9,15 @@ import {
 import { FormIntro } from '@/components/auth/form-intro';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
-import { Notice } from '@/components/ui/notice';
+import { FormFooter } from '@/components/ui/form-footer';
 import { Screen } from '@/components/ui/screen';
 import { useSession } from '@/contexts/session-context';
 import { useAuthentication } from '@/hooks/use-account';
 import { useFormSubmit } from '@/hooks/use-form-submit';
+import type { ScreenProps } from '@/navigation/types';
 import { signInSchema } from '@/services/account-forms';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const { expiredEmail } = useSession();
   const { signIn } = useAuthentication();
@@ -24,20 +25,12 @@ export function SignInScreen() {
     resolver: zodResolver(signInSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, signIn, {
+  const submission = useFormSubmit(form, signIn, {
     invalid_credentials: 'password',
   });
 
   return (
-    <Screen
-      title={t('signIn')}
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" icon="alert-circle" message={errorMessage} />}
-          <Button label={t('signIn')} loading={isSubmitting} onPress={submit} />
-        </>
-      }
-    >
+    <Screen title={t('signIn')} footer={<FormFooter label={t('signIn')} {...submission} />}>
       <FormIntro
         pose="idle"
         title={t('welcomeBack')}
@@ -58,7 +51,12 @@ export function SignInScreen() {
         label={t('password')}
         {...CURRENT_PASSWORD_INPUT_PROPS}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
+      />
+      <Button
+        variant="text"
+        label={t('reset.link')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
       />
     </Screen>
   );

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/credential-fields';
 import { LanguageRow } from '@/components/auth/language-row';
 import { RolePicker } from '@/components/auth/role-picker';
-import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
-import { Notice } from '@/components/ui/notice';
+import { FormFooter } from '@/components/ui/form-footer';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -23,19 +22,14 @@ export function SignUpScreen() {
     resolver: zodResolver(signUpSchema),
     defaultValues: { role: 'student', displayName: '', email: '', password: '' },
   });
-  const { submit, isSubmitting, errorMessage } = useFormSubmit(form, signUp, {
+  const submission = useFormSubmit(form, signUp, {
     email_taken: 'email',
   });
 
   return (
     <Screen
       title={t('createAccount')}
-      footer={
-        <>
-          {errorMessage && <Notice tone="danger" icon="alert-circle" message={errorMessage} />}
-          <Button label={t('createAccount')} loading={isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<FormFooter label={t('createAccount')} {...submission} />}
     >
       <Text variant="prompt">{t('roleQuestion')}</Text>
       <Controller
@@ -70,7 +64,7 @@ export function SignUpScreen() {
         hint={t('passwordHint')}
         {...NEW_PASSWORD_INPUT_PROPS}
         returnKeyType="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <RowGroup>
         <LanguageRow onChange={(language) => updatePreferences({ language })} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { StreakBadge } from '@/components/account/streak-badge';
 import { ContinueCard } from '@/components/homework/continue-card';
 import { HomeworkEmpty } from '@/components/homework/homework-empty';
 import { HomeworkRow } from '@/components/homework/homework-row';
@@ -74,11 +75,14 @@ export function HomeworkScreen() {
       title={t('title')}
       scroll={false}
       headerEnd={
-        <IconButton
-          icon="add"
-          label={t('join.add')}
-          onPress={() => navigation.navigate('JoinClass')}
-        />
+        <>
+          <StreakBadge />
+          <IconButton
+            icon="add"
+            label={t('join.add')}
+            onPress={() => navigation.navigate('JoinClass')}
+          />
+        </>
       }
     >
       <List

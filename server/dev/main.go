@@ -18,6 +18,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"tongzhuo/server/dev/consolemail"
 	"tongzhuo/server/dev/sampleprovider"
 	"tongzhuo/server/dev/scratchdb"
 	"tongzhuo/server/dev/seed"
@@ -49,6 +50,8 @@ func runDevServer() (err error) {
 	if err != nil {
 		return err
 	}
+	mailSender := &consolemail.Sender{}
+	options.MailSender = mailSender
 	application, err := app.New(ctx, options)
 	if err != nil {
 		return err
@@ -60,6 +63,7 @@ func runDevServer() (err error) {
 
 	mux := http.NewServeMux()
 	mux.Handle(providerPath+"/", http.StripPrefix(providerPath, sampleprovider.New()))
+	mux.Handle(consolemail.Route, mailSender)
 	mux.Handle("/", application.Handler)
 	application.Handler = mux
 	// Every interface, so that a phone on the same network reaches it.

@@ -14,9 +14,11 @@ import (
 	"tongzhuo/server/internal/marking"
 	"tongzhuo/server/internal/placement"
 	"tongzhuo/server/internal/practice"
+	"tongzhuo/server/internal/progress"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
 	"tongzhuo/server/internal/synthesis"
+	"tongzhuo/server/internal/userdata"
 	"tongzhuo/server/internal/vocabulary"
 )
 
@@ -37,6 +39,10 @@ type Server struct {
 	Placement   *placement.Service
 	Practice    *practice.Service
 	Submissions *submission.Service
-	Vocabulary  *vocabulary.Service
-	Synthesis   *synthesis.Service
+
+	PasswordResets *account.PasswordResets
+	Progress       *progress.Service
+	UserData       *userdata.Service
+	Vocabulary     *vocabulary.Service
+	Synthesis      *synthesis.Service
 }

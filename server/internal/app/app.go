@@ -21,6 +21,7 @@ import (
 	"tongzhuo/server/internal/config"
 	"tongzhuo/server/internal/database"
 	"tongzhuo/server/internal/events"
+	"tongzhuo/server/internal/mail"
 )
 
 // Options holds the configuration and the parts that the dev entry and the tests hand in.
@@ -32,6 +33,8 @@ type Options struct {
 	PasswordCost int
 	// IsSampleAI tells the app to label AI replies as samples.
 	IsSampleAI bool
+	// MailSender delivers mail when SMTP_HOST is not set.
+	MailSender mail.Sender
 }
 
 // App is a wired server.

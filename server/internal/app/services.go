@@ -50,6 +50,10 @@ func (a *App) buildServices(options Options) error {
 		Synthesis: services.Synthesis,
 	}
 
+	if err := a.addAccountLifecycle(services, limiter, options); err != nil {
+		return err
+	}
+
 	worker, err := marking.NewWorker(marking.WorkerOptions{
 		Config: config.Marking, DB: a.DB, Redis: a.Redis, Queue: config.RedisPrefix + ":marking",
 		Markers: marking.NewTextMarkers(a.AI), Results: services.Submissions, Logger: options.Logger,

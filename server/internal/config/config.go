@@ -8,6 +8,7 @@ import (
 
 	"tongzhuo/server/internal/ai"
 	"tongzhuo/server/internal/aiquota"
+	"tongzhuo/server/internal/mail"
 	"tongzhuo/server/internal/marking"
 )
 
@@ -27,6 +28,7 @@ type Config struct {
 
 	AI      ai.Config
 	AIQuota aiquota.Config
+	Mail    mail.Config
 	Marking marking.Config
 }
 

@@ -25,7 +25,7 @@ func (s *Store) SignPath(id uuid.UUID, kind contract.FileKind) string {
 	if id == uuid.Nil {
 		return ""
 	}
-	name := buildFileName(id, kind)
+	name := BuildFileName(id, kind)
 	expires := strconv.FormatInt(s.now().Truncate(signatureWindow).Add(2*signatureWindow).Unix(), 10)
 	return fmt.Sprintf("%s/%s?expires=%s&signature=%s", MediaPrefix, name, expires, s.computeSignature(name, expires))
 }

@@ -135,10 +135,11 @@ func RequireUsable(db *gorm.DB, userID uuid.UUID, references ...Reference) error
 }
 
 func (s *Store) buildDiskPath(id uuid.UUID, kind contract.FileKind) string {
-	return filepath.Join(s.directory, buildFileName(id, kind))
+	return filepath.Join(s.directory, BuildFileName(id, kind))
 }
 
-func buildFileName(id uuid.UUID, kind contract.FileKind) string {
+// BuildFileName returns the name of a file within the directory.
+func BuildFileName(id uuid.UUID, kind contract.FileKind) string {
 	if kind == contract.FileKindImage {
 		return id.String() + ".jpg"
 	}

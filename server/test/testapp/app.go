@@ -19,6 +19,7 @@ import (
 
 	"tongzhuo/server/internal/app"
 	"tongzhuo/server/internal/config"
+	"tongzhuo/server/test/fakemail"
 	"tongzhuo/server/test/fakeprovider"
 	"tongzhuo/server/test/testdb"
 )
@@ -29,6 +30,7 @@ type App struct {
 	URL      string
 	Config   config.Config
 	Provider *fakeprovider.Provider
+	Mailbox  fakemail.Mailbox
 
 	t           testing.TB
 	server      *httptest.Server
@@ -75,6 +77,7 @@ func StartWith(t testing.TB, options Options) *App {
 	started.Config = settings
 	started.App, err = app.New(t.Context(), app.Options{
 		Config: settings, Logger: slog.New(slog.NewTextHandler(&started.logs, nil)), Now: started.Now, PasswordCost: bcrypt.MinCost,
+		MailSender: &started.Mailbox,
 	})
 	require.NoError(t, err)
 	started.server = httptest.NewServer(started.Handler)

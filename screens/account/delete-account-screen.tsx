@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ExportRow } from '@/components/account/export-row';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '@/components/auth/credential-fields';
+import { useConfirm } from '@/components/ui/dialog';
+import { FormField } from '@/components/ui/form-field';
+import { FormFooter } from '@/components/ui/form-footer';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { Screen } from '@/components/ui/screen';
+import { useProfile } from '@/contexts/session-context';
+import { useAccount } from '@/hooks/use-account';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+import { accountDeletionSchema } from '@/services/account-forms';
+import { showToast } from '@/services/toast';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation(['account', 'auth']);
+  const { role, email } = useProfile();
+  const confirm = useConfirm();
+  const { deleteAccount } = useAccount();
+  const form = useForm({
+    resolver: zodResolver(accountDeletionSchema),
+    defaultValues: { password: '' },
+  });
+  const submission = useFormSubmit(
+    form,
+    async (values) => {
+      const isConfirmed = await confirm({
+        title: t('deletion.confirmTitle'),
+        message: t('deletion.confirmMessage', { email }),
+        confirmLabel: t('deletion.confirm'),
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      await deleteAccount(values);
+      showToast(t('deletion.done'));
+    },
+    { wrong_password: 'password' },
+  );
+
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={<FormFooter variant="danger" label={t('deletion.submit')} {...submission} />}
+    >
+      <Notice
+        tone="danger"
+        pose="sad"
+        title={t('deletion.warning')}
+        message={t(`deletion.losses.${role}`)}
+      />
+      <RowGroup>
+        <ExportRow />
+      </RowGroup>
+      <FormField
+        control={form.control}
+        name="password"
+        label={t('auth:password')}
+        hint={t('deletion.passwordHint')}
+        {...CURRENT_PASSWORD_INPUT_PROPS}
+        returnKeyType="done"
+        onSubmitEditing={submission.submit}
+      />
+    </Screen>
+  );
+}

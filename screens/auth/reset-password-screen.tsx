@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/credential-fields';
+import { FormIntro } from '@/components/auth/form-intro';
+import { Button } from '@/components/ui/button';
+import { FormField } from '@/components/ui/form-field';
+import { FormFooter } from '@/components/ui/form-footer';
+import { Screen } from '@/components/ui/screen';
+import { useAuthentication } from '@/hooks/use-account';
+import { useFormSubmit } from '@/hooks/use-form-submit';
+import type { ScreenProps } from '@/navigation/types';
+import { resetConfirmationSchema } from '@/services/account-forms';
+import { showErrorToast, showToast } from '@/services/toast';
+
+export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
+  const { email } = route.params;
+  const { t } = useTranslation('auth');
+  const { requestResetCode, resetPassword } = useAuthentication();
+  const form = useForm({
+    resolver: zodResolver(resetConfirmationSchema),
+    defaultValues: { code: '', newPassword: '' },
+  });
+  const submission = useFormSubmit(form, (values) => resetPassword({ ...values, email }), {
+    invalid_reset_code: 'code',
+  });
+  const resendCode = () =>
+    requestResetCode(email).then(() => showToast(t('reset.resent')), showErrorToast);
+
+  return (
+    <Screen
+      title={t('reset.title')}
+      footer={<FormFooter label={t('reset.submit')} {...submission} />}
+    >
+      <FormIntro
+        pose="listen"
+        title={t('reset.confirmTitle')}
+        message={t('reset.confirmMessage', { email })}
+      />
+      <FormField
+        control={form.control}
+        name="code"
+        label={t('reset.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+      />
+      <FormField
+        control={form.control}
+        name="newPassword"
+        label={t('newPassword')}
+        hint={t('passwordHint')}
+        {...NEW_PASSWORD_INPUT_PROPS}
+        returnKeyType="go"
+        onSubmitEditing={submission.submit}
+      />
+      <Button variant="text" label={t('reset.resend')} onPress={resendCode} />
+    </Screen>
+  );
+}
