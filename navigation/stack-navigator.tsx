@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { WordLookupProvider } from '@/components/words/word-lookup-provider';
 import { useSession } from '@/contexts/session-context';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -56,20 +57,22 @@ export function StackNavigator({ pendingLink, onLinkHandled, children }: StackNa
       initialState={expiredEmail ? EXPIRED_STATE : undefined}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator
-        initialRouteName={role ? 'Home' : 'Welcome'}
-        screenOptions={{ headerShown: false }}
-      >
-        {role && <Stack.Screen name="Home" component={HomeTabs} />}
-        {listRoutes(role).stackRoutes.map(({ name, component, isModal }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{ animation: getAnimation(isModal), gestureEnabled: !isModal }}
-          />
-        ))}
-      </Stack.Navigator>
+      <WordLookupProvider>
+        <Stack.Navigator
+          initialRouteName={role ? 'Home' : 'Welcome'}
+          screenOptions={{ headerShown: false }}
+        >
+          {role && <Stack.Screen name="Home" component={HomeTabs} />}
+          {listRoutes(role).stackRoutes.map(({ name, component, isModal }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ animation: getAnimation(isModal), gestureEnabled: !isModal }}
+            />
+          ))}
+        </Stack.Navigator>
+      </WordLookupProvider>
       {children}
     </NavigationContainer>
   );

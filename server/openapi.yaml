@@ -1206,8 +1206,8 @@ paths:
         default: {$ref: '#/components/responses/Failure'}
   /annotations:
     post:
-      operationId: annotateText
-      summary: Splits a text into words and gives them pinyin
+      operationId: annotateDraft
+      summary: Annotates the strings of an exercise that is being edited
       requestBody:
         required: true
         content:
@@ -1218,7 +1218,7 @@ paths:
           description: OK
           content:
             application/json:
-              schema: {$ref: '#/components/schemas/TextAnnotation'}
+              schema: {$ref: '#/components/schemas/DraftAnnotations'}
         default: {$ref: '#/components/responses/Failure'}
   /dictionary/entries:
     get:
@@ -2252,20 +2252,23 @@ components:
         annotations: {$ref: '#/components/schemas/Annotations'}
     AnnotationRequest:
       type: object
-      required: [text]
+      required: [texts]
       properties:
-        text: {type: string, maxLength: 2000}
+        texts: {type: array, maxItems: 40, items: {type: string, maxLength: 2000}}
+        chips:
+          type: array
+          description: The words of a sentence, each of which is read as it is in that sentence.
+          maxItems: 100
+          items: {type: string, maxLength: 100}
         readings:
           type: array
-          description: Those whose `text` is another string are ignored.
           maxItems: 100
           items: {$ref: '#/components/schemas/ReadingOverride'}
-    TextAnnotation:
+    DraftAnnotations:
       type: object
-      required: [text, words]
+      required: [annotations]
       properties:
-        text: {type: string}
-        words: {type: array, items: {$ref: '#/components/schemas/AnnotatedWord'}}
+        annotations: {$ref: '#/components/schemas/Annotations'}
     MeasureWord:
       type: object
       required: [text, pinyin]

@@ -145,7 +145,7 @@ function WordRows({
         const word = lookupWords.find((candidate) => candidate.text === nativeEvent.actionName);
         if (word) appearance.onPressWord?.({ ...word, start: 0 });
       }}
-      style={[styles.rows, { rowGap: size * 0.15 }, align === 'center' && styles.centered, style]}
+      style={[styles.rows, { rowGap: size * 0.25 }, align === 'center' && styles.centered, style]}
     >
       {batches.slice(0, batchCount).map((groups, index) => (
         <GroupBatch key={index} groups={groups} appearance={appearance} />
@@ -159,7 +159,7 @@ const GroupBatch = memo(function GroupBatch(props: {
   appearance: WordAppearance;
 }) {
   const { groups, appearance } = props;
-  const gapStyle = { marginHorizontal: appearance.size * (appearance.showsPinyin ? 0.11 : 0.04) };
+  const gapStyle = { marginHorizontal: appearance.size * (appearance.showsPinyin ? 0.16 : 0.06) };
   return groups.map(({ words, endsParagraph }, index) => (
     <Fragment key={index}>
       <View style={[styles.group, words.some((word) => word.pinyin) && gapStyle]}>

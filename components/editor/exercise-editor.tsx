@@ -8,11 +8,13 @@ import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
+import { useDraftAnnotations } from '@/hooks/use-draft-annotations';
 import type { Schemas } from '@/services/api/client';
 import { showErrorToast, showToast } from '@/services/toast';
 
 import { EditorPreview } from './editor-preview';
 import { PromptAudioField } from './prompt-audio-field';
+import { PinyinSection } from './pinyin-section';
 import { MAX_LENGTHS } from './rules';
 import type { ExerciseContent, ExerciseFormDefinition } from './types';
 import { useExerciseForm } from './use-exercise-form';
@@ -36,6 +38,7 @@ export function ExerciseEditor(props: ExerciseEditorProps) {
   const { Form, skills } = props.form;
   const state = useExerciseForm(props.form, props.savedContent, props.draftKey);
   const { content, onChange, getError } = state.fieldProps;
+  const annotations = useDraftAnnotations(content).data ?? props.annotations;
   const skillOptions = [...new Set([...skills, props.savedContent.skill])];
 
   async function saveExercise() {
@@ -100,6 +103,7 @@ export function ExerciseEditor(props: ExerciseEditorProps) {
         error={getError('explanation')}
         maxCharacters={MAX_LENGTHS.explanation}
       />
+      <PinyinSection content={content} onChange={onChange} annotations={annotations} />
       <RowGroup>
         <SwitchRow
           title={t('fields.showPinyin')}
@@ -112,10 +116,7 @@ export function ExerciseEditor(props: ExerciseEditorProps) {
           onValueChange={(isOn) => onChange({ disableLookup: !isOn })}
         />
       </RowGroup>
-      <EditorPreview
-        content={state.isValid ? content : undefined}
-        annotations={props.annotations}
-      />
+      <EditorPreview content={state.isValid ? content : undefined} annotations={annotations} />
     </Screen>
   );
 }

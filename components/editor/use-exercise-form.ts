@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useDraft } from '@/hooks/use-draft';
 import { ApiError, translateFieldError } from '@/services/api/errors';
 import { exerciseDraftSchema } from '@/utils/exercise-content';
+import { followEditedText } from '@/utils/exercise-readings';
 
 import { findErrorCodes } from './rules';
 import type { ContentChange, ExerciseContent, ExerciseFormDefinition } from './types';
@@ -25,10 +26,8 @@ export function useExerciseForm(
 
   function changeContent(change: ContentChange) {
     const latest = latestDraft.current ?? savedContent;
-    latestDraft.current = {
-      ...latest,
-      ...(typeof change === 'function' ? change(latest) : change),
-    };
+    const changed = { ...latest, ...(typeof change === 'function' ? change(latest) : change) };
+    latestDraft.current = { ...changed, readings: followEditedText(latest, changed) };
     setDraft(latestDraft.current);
     setServerErrorCodes({});
   }

@@ -6,3 +6,4 @@ export * from './speaking';
 export * from './teaching';
 export * from './submissions';
 export * from './practice';
+export * from './words';

@@ -10,7 +10,7 @@ import (
 func init() {
 	tea := url.PathEscape("茶")
 	addRouteCases(map[string]routeCase{
-		"POST /annotations":                    {anyRole, false, useRequest("/annotations", contract.AnnotationRequest{Text: "茶"})},
+		"POST /annotations":                    {anyRole, false, useRequest("/annotations", contract.AnnotationRequest{Texts: []string{"茶"}})},
 		"GET /dictionary/entries":              {anyRole, false, useRequest("/dictionary/entries?query=tea", nil)},
 		"GET /dictionary/word":                 {anyRole, false, useRequest("/dictionary/word?text="+tea, nil)},
 		"GET /dictionary/translation":          {anyRole, false, useRequest("/dictionary/translation?language=en&text="+tea, nil)},

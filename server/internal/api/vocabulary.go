@@ -7,9 +7,9 @@ import (
 	"tongzhuo/server/internal/vocabulary"
 )
 
-// AnnotateText serves POST /annotations.
-func (s *Server) AnnotateText(_ context.Context, request AnnotateTextRequestObject) (AnnotateTextResponseObject, error) {
-	return AnnotateText200JSONResponse(vocabulary.AnnotateText(*request.Body)), nil
+// AnnotateDraft serves POST /annotations.
+func (s *Server) AnnotateDraft(_ context.Context, request AnnotateDraftRequestObject) (AnnotateDraftResponseObject, error) {
+	return AnnotateDraft200JSONResponse(vocabulary.AnnotateDraft(*request.Body)), nil
 }
 
 // SearchDictionary serves GET /dictionary/entries.

@@ -142,10 +142,13 @@ func SearchDictionary(query string) contract.DictionaryResults {
 	return contract.DictionaryResults{Items: database.MapRows(chinese.Search(query, maxSearchResultCount), presentEntry)}
 }
 
-// AnnotateText returns the words of a text that a teacher is editing.
-func AnnotateText(request contract.AnnotationRequest) contract.TextAnnotation {
-	readings := exercise.GetReadings(contract.ExerciseContent{Readings: request.Readings}, request.Text)
-	return contract.TextAnnotation{Text: request.Text, Words: chinese.ToAnnotatedWords(chinese.AnnotateWithReadings(request.Text, readings))}
+// AnnotateDraft annotates the strings of an unsaved exercise as they will be annotated once it is saved.
+func AnnotateDraft(request contract.AnnotationRequest) contract.DraftAnnotations {
+	content := contract.ExerciseContent{Options: request.Texts, Readings: request.Readings}
+	if len(request.Chips) > 0 {
+		content.Answer = &contract.AnswerKey{Orders: []contract.WordOrder{request.Chips}}
+	}
+	return contract.DraftAnnotations{Annotations: exercise.Annotate(content)}
 }
 
 // ListReadings returns each reading of character with its main meaning.
@@ -153,7 +156,7 @@ func ListReadings(character string) (contract.CharacterReadings, error) {
 	if err := requireChinese("character", character); err != nil {
 		return contract.CharacterReadings{}, err
 	}
-	items := database.MapRows(chinese.ListReadings([]rune(character)[0]), func(syllable chinese.Syllable) contract.CharacterReading {
+	items := database.MapRows(listPossibleReadings([]rune(character)[0]), func(syllable chinese.Syllable) contract.CharacterReading {
 		reading := contract.CharacterReading{Pinyin: syllable.Marked()}
 		if entries := lookUpByReading(character, []chinese.Syllable{syllable}); len(entries) > 0 && entries[0].Syllables[0].Marked() == reading.Pinyin {
 			reading.Meaning = entries[0].ShortMeaning()
@@ -161,4 +164,21 @@ func ListReadings(character string) (contract.CharacterReadings, error) {
 		return reading
 	})
 	return contract.CharacterReadings{Items: items}, nil
+}
+
+// listPossibleReadings adds to the dictionary's readings those that arise in context: the changed tones of 一
+// and 不, and the neutral tone, which any syllable can take.
+func listPossibleReadings(character rune) []chinese.Syllable {
+	readings := chinese.ListReadings(character)
+	if len(readings) == 0 {
+		return nil
+	}
+	changedTones := map[rune][]int{'一': {2, 4}, '不': {2}}[character]
+	for _, tone := range append(changedTones, chinese.NeutralTone) {
+		changed := chinese.Syllable{Base: readings[0].Base, Tone: tone}
+		if !slices.ContainsFunc(readings, func(reading chinese.Syllable) bool { return reading.Numbered() == changed.Numbered() }) {
+			readings = append(readings, changed)
+		}
+	}
+	return readings
 }

@@ -140,10 +140,16 @@ func TestSavedMeaningUsesCachedTranslation(t *testing.T) {
 	assert.Equal(t, "Freund", saveWord(student, "朋友", "").Meaning)
 }
 
-func TestAnnotateTextAppliesReadings(t *testing.T) {
-	annotation := vocabulary.AnnotateText(contract.AnnotationRequest{Text: "行", Readings: []contract.ReadingOverride{{Text: "行", Pinyin: "hang2"}}})
+func TestAnnotateDraftAppliesReadings(t *testing.T) {
+	draft := vocabulary.AnnotateDraft(contract.AnnotationRequest{Texts: []string{"行"}, Readings: []contract.ReadingOverride{{Text: "行", Pinyin: "hang2"}}})
 
-	assert.Equal(t, []string{"háng"}, annotation.Words[0].Pinyin)
+	assert.Equal(t, []string{"háng"}, draft.Annotations["行"][0].Pinyin)
+}
+
+func TestAnnotateDraftReadsChipInItsSentence(t *testing.T) {
+	draft := vocabulary.AnnotateDraft(contract.AnnotationRequest{Chips: []string{"你", "得", "先", "洗手"}})
+
+	assert.Equal(t, []string{"děi"}, draft.Annotations["得"][0].Pinyin)
 }
 
 func TestReadingsCarryTheirMeanings(t *testing.T) {
