@@ -1,11 +1,14 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, APP_URL, METRO_PORT } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  APP_URL,
+  DATABASE_URL,
+  METRO_PORT,
+  SCRATCH_NAME,
+} from './e2e/support/environment';
 import { buildLaunchOptions } from './e2e/support/microphone';
-
-const scratchName = `tongzhuo_e2e_${API_PORT}`;
-const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432');
-databaseUrl.pathname = scratchName;
 
 const serverOptions = {
   reuseExistingServer: !process.env.CI,
@@ -42,9 +45,9 @@ export default defineConfig({
       url: `${API_URL}/info`,
       env: {
         PORT: API_PORT,
-        DATABASE_URL: databaseUrl.href,
+        DATABASE_URL,
         RESET_DATABASE: 'true',
-        FILE_DIRECTORY: `.data/${scratchName}`,
+        FILE_DIRECTORY: `.data/${SCRATCH_NAME}`,
       },
     },
     {
