@@ -1,6 +1,8 @@
 import type { Exercise } from './types';
 
 import { AnnotatedText, type AnnotatedTextProps } from '@/components/chinese/annotated-text';
+import { containsHan } from '@/utils/annotated-layout';
+import { countCodePoints } from '@/utils/text';
 
 const SIZES = {
   prompt: { size: 23, variant: 'prompt' },
@@ -8,8 +10,18 @@ const SIZES = {
   passage: { size: 22 },
   option: { size: 24, variant: 'rowTitle' },
   tile: { size: 26, variant: 'rowTitle', align: 'center' },
+  longTile: { size: 19, variant: 'rowTitle', align: 'center' },
   body: { size: 20, variant: 'bodyStrong' },
 } as const satisfies Record<string, Partial<AnnotatedTextProps>>;
+
+/** Half of a phone's width holds four large Chinese characters on one line. */
+const MAX_LARGE_TILE_LENGTH = 4;
+
+function hasLongTiles({ pairs = [] }: Exercise): boolean {
+  return pairs
+    .flatMap(({ left, right }) => [left, right])
+    .some((text) => containsHan(text) && countCodePoints(text) > MAX_LARGE_TILE_LENGTH);
+}
 
 interface ExerciseTextProps extends Pick<AnnotatedTextProps, 'text' | 'color' | 'marks'> {
   exercise: Exercise;
@@ -27,7 +39,7 @@ export function ExerciseText({
   const { annotations, hidePinyin, disableLookup } = exercise;
   return (
     <AnnotatedText
-      {...SIZES[size]}
+      {...SIZES[size === 'tile' && hasLongTiles(exercise) ? 'longTile' : size]}
       {...props}
       words={Object.hasOwn(annotations, props.text) ? annotations[props.text] : undefined}
       showPinyin={hidePinyin ? false : undefined}

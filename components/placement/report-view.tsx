@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { SampleLabel } from '@/components/feedback/sample-label';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
@@ -38,6 +39,7 @@ export function ReportView({ report, previousReport, ref }: ReportViewProps) {
       <RadarChart scores={report} previousScores={previousReport} />
       {previousReport && <PreviousReportLegend report={previousReport} />}
       {report.speak === undefined && <Notice icon="mic-off" message={t('report.noMicrophone')} />}
+      <SampleLabel />
       <FindingsCard kind="strengths" findings={report.strengths} />
       <FindingsCard kind="weaknesses" findings={report.weaknesses} />
       <Text variant="caption" color="textSecondary" align="center">

@@ -45,6 +45,8 @@ export function OpenAnswerView(props: ExerciseViewProps) {
       onChange={changeMethod}
     />
   );
+  // A spoken answer says nothing about the level of a learner's writing.
+  if (mode === 'placement' && exercise.skill === 'write') return <FreeView {...props} />;
   if (method === 'type') return <FreeView {...props}>{methodPicker}</FreeView>;
 
   // A typed answer says nothing about the level of a learner's speaking.

@@ -58,7 +58,7 @@ export function PlacementScreen({ navigation }: ScreenProps<'Placement'>) {
   return (
     <Screen title={t('title')} footer={footer}>
       <View style={styles.hero}>
-        <Mascot pose="think" size={128} />
+        <Mascot pose="idle" size={128} />
         <Text role="heading" variant="heading" align="center">
           {t('welcome.title')}
         </Text>
