@@ -71,8 +71,8 @@ func (s school) listAssignments(class contract.Class) []contract.AssignmentProgr
 	return testapp.Call[contract.AssignmentProgressPage](s.teacher, "GET", fmt.Sprintf("/classes/%s/assignments", class.ID), nil).Items
 }
 
-func buildExercisePath(draft contract.AssignmentDetail, index int) string {
-	return fmt.Sprintf("/assignments/%s/exercises/%s", draft.Assignment.ID, draft.ExerciseIds[index])
+func buildFirstExercisePath(draft contract.AssignmentDetail) string {
+	return fmt.Sprintf("/assignments/%s/exercises/%s", draft.Assignment.ID, draft.ExerciseIds[0])
 }
 
 func TestParseWordListFileAppliesChosenRoles(t *testing.T) {
@@ -132,7 +132,7 @@ func TestRegenerateExerciseReplacesItAtSameIndex(t *testing.T) {
 	draft := s.createAIDraft()
 	s.buildAIRequest(`{"type": "choice", "skill": "read", "prompt": "What is 水?", "options": ["tea", "water"], "correctOption": "water"}`)
 
-	changed := testapp.Call[contract.AssignmentDetail](s.teacher, "POST", buildExercisePath(draft, 0)+"/regenerate", nil)
+	changed := testapp.Call[contract.AssignmentDetail](s.teacher, "POST", buildFirstExercisePath(draft)+"/regenerate", nil)
 
 	assert.Equal(t, "What is 水?", changed.Exercises[0].Prompt)
 	assert.Equal(t, draft.ExerciseIds[1], changed.ExerciseIds[1])
@@ -144,7 +144,7 @@ func TestRegenerateExerciseKeepsItWhenProviderFails(t *testing.T) {
 	draft := s.createAIDraft()
 	s.Provider.Fail(1, fakeprovider.Overloaded)
 
-	s.teacher.Send("POST", buildExercisePath(draft, 0)+"/regenerate", nil).RequireError(http.StatusServiceUnavailable, "ai_unavailable")
+	s.teacher.Send("POST", buildFirstExercisePath(draft)+"/regenerate", nil).RequireError(http.StatusServiceUnavailable, "ai_unavailable")
 
 	reloaded := testapp.Call[contract.AssignmentDetail](s.teacher, "GET", "/assignments/"+draft.Assignment.ID.String(), nil)
 	assert.Equal(t, draft.ExerciseIds, reloaded.ExerciseIds)
@@ -153,7 +153,7 @@ func TestRegenerateExerciseKeepsItWhenProviderFails(t *testing.T) {
 func TestDropExerciseDeletesGeneratedExercise(t *testing.T) {
 	s := startSchool(t)
 	draft := s.createAIDraft()
-	changed := testapp.Call[contract.AssignmentDetail](s.teacher, "DELETE", buildExercisePath(draft, 0), nil)
+	changed := testapp.Call[contract.AssignmentDetail](s.teacher, "DELETE", buildFirstExercisePath(draft), nil)
 	assert.Equal(t, draft.ExerciseIds[1:], changed.ExerciseIds)
 	assert.Equal(t, 1, s.countLibrary())
 }
@@ -161,7 +161,7 @@ func TestDropExerciseDeletesGeneratedExercise(t *testing.T) {
 func TestDropExerciseKeepsTeachersOwnExercise(t *testing.T) {
 	s := startSchool(t)
 	draft := s.teacher.CreateDraft(s.class, testapp.BuildChoice())
-	s.teacher.Send("DELETE", buildExercisePath(draft, 0), nil).RequireSuccess()
+	s.teacher.Send("DELETE", buildFirstExercisePath(draft), nil).RequireSuccess()
 	assert.Equal(t, 1, s.countLibrary())
 }
 
@@ -169,7 +169,7 @@ func TestDropExerciseKeepsExerciseThatAnotherDraftUses(t *testing.T) {
 	s := startSchool(t)
 	draft, otherClass := s.createAIDraft(), s.teacher.CreateClass()
 	s.copyAssignment(draft, false, otherClass.ID).RequireSuccess()
-	s.teacher.Send("DELETE", buildExercisePath(draft, 0), nil).RequireSuccess()
+	s.teacher.Send("DELETE", buildFirstExercisePath(draft), nil).RequireSuccess()
 	assert.Equal(t, 2, s.listAssignments(otherClass)[0].Assignment.ExerciseCount)
 }
 

@@ -13,6 +13,9 @@ import (
 	"tongzhuo/server/internal/chinese"
 )
 
+// maxWordCellBytes leaves room for a word with its pinyin and meaning in brackets.
+const maxWordCellBytes = 512
+
 var (
 	// Anki media references and terminal colour codes.
 	markupPattern = regexp.MustCompile(`\[sound:[^\]]*\]|\x1b\[[0-9;]*m|\*\*`)
@@ -31,6 +34,9 @@ func cleanCell(cell string) string {
 	if strings.ContainsAny(cell, "<&") {
 		cell = stripHTML(cell)
 	}
+	if strings.ContainsAny(cell, "[*") {
+		cell = markupPattern.ReplaceAllString(cell, "")
+	}
 	cell = strings.Map(func(r rune) rune {
 		switch {
 		case unicode.IsSpace(r):
@@ -45,7 +51,7 @@ func cleanCell(cell string) string {
 			return 'g'
 		}
 		return r
-	}, markupPattern.ReplaceAllString(cell, ""))
+	}, cell)
 	return strings.Join(strings.Fields(norm.NFC.String(cell)), " ")
 }
 
@@ -79,6 +85,9 @@ type headword struct {
 // parseHeadword reads a cell that holds one word, optionally numbered and annotated in brackets.
 func parseHeadword(cell string) (headword, bool) {
 	var word headword
+	if len(cell) > maxWordCellBytes || !chinese.ContainsHan(cell) {
+		return word, false
+	}
 	text := bracketPattern.ReplaceAllStringFunc(numberingPattern.ReplaceAllString(cell, ""), func(match string) string {
 		content := strings.TrimSpace(bracketPattern.FindStringSubmatch(match)[1])
 		if content == "儿" {

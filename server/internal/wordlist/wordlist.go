@@ -18,6 +18,9 @@ const (
 	MaxMeaningLength = 200
 )
 
+// maxLineBytes leaves room for MaxRows entries on one line.
+const maxLineBytes = 64 * MaxRows
+
 // Role is what a column holds.
 type Role string
 
@@ -150,7 +153,10 @@ var lineEndReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u2028", "\
 func parseLines(text string, roles []Role) (List, error) {
 	lines := strings.Split(lineEndReplacer.Replace(text), "\n")
 	filledLineCount := 0
-	for _, line := range lines {
+	for index, line := range lines {
+		if len(line) > maxLineBytes {
+			return List{}, newError(ReasonRunningText, "Line %d has more than %d bytes.", index+1, maxLineBytes)
+		}
 		if hasLetter(line) {
 			filledLineCount++
 		}
