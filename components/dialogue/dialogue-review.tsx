@@ -20,7 +20,9 @@ export function DialogueReview({ exercise, answer }: AnswerReviewProps) {
 
   return (
     <View style={styles.review}>
-      <Text color="textSecondary">{exercise.dialogue?.goal}</Text>
+      <Text color="textSecondary">
+        {t('feedback.goal', { goal: exercise.dialogue?.goal ?? '' })}
+      </Text>
       {feedback && <FeedbackSummary feedback={feedback} />}
       {turns.map((turn, index) => {
         const studentTurnIndex = studentTurns.indexOf(turn);

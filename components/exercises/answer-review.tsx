@@ -20,8 +20,8 @@ const MISSING_ANSWER: ReviewedAnswer = {
   annotations: {},
 };
 
-function AnswerStatus({ answer }: { answer: ReviewedAnswer }) {
-  const { t } = useTranslation('exercise');
+function AnswerStatus({ answer, audience }: Omit<AnswerReviewProps, 'exercise'>) {
+  const { t } = useTranslation(['exercise', 'marking']);
   if (answer.state === 'error') {
     return <Badge label={t('review.error')} tone="danger" icon="alert-circle" />;
   }
@@ -29,7 +29,9 @@ function AnswerStatus({ answer }: { answer: ReviewedAnswer }) {
     return <Badge label={t('review.pending')} tone="info" icon="hourglass-outline" />;
   }
   const score = answer.autoScore;
-  return <Badge label={t('review.score', { score })} tone={getScoreTone(score)} />;
+  const isAiScore = audience === 'teacher' && answer.feedback !== undefined;
+  const label = isAiScore ? t('marking:feedback.aiScore', { score }) : t('review.score', { score });
+  return <Badge label={label} tone={getScoreTone(score)} />;
 }
 
 interface Props extends Pick<AnswerReviewProps, 'audience'> {
@@ -55,7 +57,7 @@ export function AnswerReview({ index, exercise, answer = MISSING_ANSWER, audienc
         <Text variant="label" color="textSecondary" role="heading" style={styles.fill}>
           {t('review.item', { number: index + 1, type: t(`types.${exercise.type}`) })}
         </Text>
-        <AnswerStatus answer={answer} />
+        <AnswerStatus answer={answer} audience={audience} />
       </View>
       <ExercisePrompt exercise={promptExercise} isCompact isRevealed allowLookup />
       {skipped && <Text color="textSecondary">{t(`review.skipped.${skipped}`)}</Text>}

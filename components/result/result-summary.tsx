@@ -51,7 +51,13 @@ function useSummaryText({ submission, score, items }: SubmissionResult) {
   return { title: getTitle(), message: getMessage() };
 }
 
-export function ResultSummary({ result }: { result: SubmissionResult }) {
+interface ResultSummaryProps {
+  result: SubmissionResult;
+  /** The AI's own words, which replace the generic title and message. */
+  verdict?: { headline?: string; comment?: string };
+}
+
+export function ResultSummary({ result, verdict }: ResultSummaryProps) {
   const { t } = useTranslation('homework');
   const { title, message } = useSummaryText(result);
   const { submission, score } = result;
@@ -66,9 +72,9 @@ export function ResultSummary({ result }: { result: SubmissionResult }) {
         )}
         <View style={styles.texts}>
           <Text variant="heading" role="heading">
-            {title}
+            {verdict?.headline ?? title}
           </Text>
-          <Text color="textSecondary">{message}</Text>
+          <Text color="textSecondary">{verdict?.comment ?? message}</Text>
           <View style={styles.badges}>
             {submission ? (
               <Badge label={t(`states.${submission.state}`)} tone={STATE_TONES[submission.state]} />

@@ -83,7 +83,7 @@ async function openSubmissions(context: StateContext, text = COMPOSITION_TEXT) {
     classId,
     title: 'My weekend',
     exercises: [CHOICE, COMPOSITION],
-    dueAt: new Date(Date.now() + 1_000),
+    dueAt: new Date(Date.now() - 60_000),
   });
   for (const [index, student] of students.slice(0, 2).entries()) {
     const written = index === 0 ? text : COMPOSITION_TEXT;
@@ -167,6 +167,7 @@ export const states: ScreenStates = {
   async 'review-error'(context) {
     await failRequests(context.page, /^\/submissions\//);
     await openReview(context);
+    await context.page.getByText(context.t('states.errorTitle')).waitFor();
   },
   'composition-editor': (context) => openEditor(context, 'composition'),
   'dialogue-editor': (context) => openEditor(context, 'dialogue'),

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { PinyinToggle } from '@/components/chinese/pinyin-toggle';
-import { AnswerReview } from '@/components/exercises/answer-review';
-import { ResultSummary } from '@/components/result/result-summary';
+import { ResultItems } from '@/components/result/result-items';
 import { RetryMarkingButton } from '@/components/result/retry-marking-button';
-import { TeacherComment } from '@/components/result/teacher-comment';
 import { RefusalDetails } from '@/components/sync/refusal-details';
 import { Button } from '@/components/ui/button';
-import { List } from '@/components/ui/list';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { Skeleton } from '@/components/ui/skeleton';
@@ -57,19 +54,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>) {
       headerEnd={<PinyinToggle />}
       footer={isFailed ? <RetryMarkingButton submission={submission} /> : doneButton}
     >
-      <List
-        data={result.items}
-        keyExtractor={({ exercise }) => exercise.id}
-        renderItem={({ item, index }) => (
-          <AnswerReview key={item.exercise.id} index={index} audience="student" {...item} />
-        )}
-        header={
-          <>
-            <ResultSummary result={result} />
-            {submission && <TeacherComment submission={submission} />}
-          </>
-        }
-      />
+      <ResultItems result={result} />
     </Screen>
   );
 }
