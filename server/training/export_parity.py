@@ -1,0 +1,36 @@
+"""Writes random inputs and PyTorch's outputs for them, which a Go test compares with its own."""
+
+import argparse
+from pathlib import Path
+
+import torch
+
+from frames import BAND_COUNT
+from tones import INPUT_COUNT
+from train_acoustic import AcousticNetwork
+from train_tone import ToneNetwork
+from weights import write_tensors
+
+
+@torch.no_grad()
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("work_directory", type=Path)
+    parser.add_argument("output_path", type=Path)
+    arguments = parser.parse_args()
+    acoustic_network, tone_network = AcousticNetwork().eval(), ToneNetwork().eval()
+    acoustic_network.load_state_dict(torch.load(arguments.work_directory / "acoustic-final.pt")[0])
+    tone_network.load_state_dict(torch.load(arguments.work_directory / "tone-final.pt"))
+    torch.manual_seed(1)
+    decibels, tone_inputs = torch.randn(46, BAND_COUNT) * 8 - 35, torch.randn(7, INPUT_COUNT)
+    tensors = {
+        "decibels": decibels,
+        "acoustic_logits": acoustic_network(decibels[None])[0].T,
+        "tone_inputs": tone_inputs,
+        "tone_logits": tone_network(tone_inputs, torch.ones(len(tone_inputs))),
+    }
+    write_tensors(arguments.output_path, tensors)
+
+
+if __name__ == "__main__":
+    main()
