@@ -20,7 +20,7 @@ export function useHomework() {
     () => items?.map((item) => buildHomeworkEntry(item, state)),
     [items, state],
   );
-  return { query, items, entries };
+  return { query, entries };
 }
 
 /** Keeps the open assignments and their media on the device. Mount it once. */

@@ -43,6 +43,7 @@ export function WordChip({ ref, isLocked, isDragged, ...props }: WordChipProps) 
   const pan = Gesture.Pan()
     .enabled(!isLocked)
     .minDistance(DRAG_START_DISTANCE)
+    .onBegin(() => hasDragged.set(false))
     .onStart(() => {
       scale.set(withTiming(LIFTED_SCALE, { duration: durations.fast }));
       hasDragged.set(true);
@@ -75,7 +76,6 @@ export function WordChip({ ref, isLocked, isDragged, ...props }: WordChipProps) 
             aria-label={props.label}
             accessibilityHint={isLocked ? undefined : props.hint}
             tone={props.tone}
-            onPressIn={() => hasDragged.set(false)}
             disabled={isLocked}
             isDimmed={false}
             onPress={pressChip}

@@ -31,7 +31,12 @@ export const homeworkRoutes: Routes = {
   },
   PracticeRunner: { component: PracticeRunnerScreen, audience: 'student', isModal: true },
   Result: { component: ResultScreen, audience: 'student', path: 'results/:submissionId' },
-  AssignmentPreview: { component: AssignmentPreviewScreen, audience: 'teacher', isModal: true },
+  AssignmentPreview: {
+    component: AssignmentPreviewScreen,
+    audience: 'teacher',
+    path: 'assignments/:assignmentId/preview',
+    isModal: true,
+  },
   JoinClass: { component: JoinClassScreen, audience: 'student', path: 'join/:code?' },
   MyClasses: { component: MyClassesScreen, audience: 'student', path: 'my-classes' },
   RefusedWork: { component: RefusedWorkScreen, audience: 'signedIn' },

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClassNameSheet } from '@/components/teaching/class-name-sheet';
+import { RefusalBanner } from '@/components/sync/refusal-banner';
 import { Badge } from '@/components/ui/badge';
 import { OpenAssistantButton } from '@/components/assistant/open-assistant-button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -12,12 +13,14 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useClasses } from '@/hooks/use-classes';
+import { useSyncState } from '@/hooks/use-sync';
 import { useCreateClass } from '@/hooks/use-teacher-classes';
 
 export function ClassesScreen() {
   const { t } = useTranslation(['teaching', 'common']);
   const navigation = useNavigation();
   const query = useClasses();
+  const hasRefusal = useSyncState().refusals.length > 0;
   const createClass = useCreateClass();
   const [isCreating, setIsCreating] = useState(false);
 
@@ -42,6 +45,7 @@ export function ClassesScreen() {
       <List
         query={query}
         data={query.data}
+        header={hasRefusal && <RefusalBanner />}
         keyExtractor={(classroom) => classroom.id}
         renderItem={({ item: classroom }) => (
           <Row
