@@ -36,6 +36,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testMatch: '*.benchmark.ts' },
     { name: 'screenshots', testMatch: '*.capture.ts' },
   ],
   webServer: [

@@ -7,6 +7,8 @@ import { App } from '@/App';
 import { configureApi, resolveApiUrl } from '@/services/api/client';
 import type { Device } from '@/services/device/types';
 
+import { attachFakeApi } from './fake-api/attach-fake-api';
+
 /** On a phone `localhost` is the phone itself, so the API is looked for on Metro's host. */
 function getDevelopmentApiUrl(): string {
   const metroHost = Platform.OS === 'web' ? location.host : Constants.expoConfig?.hostUri;
@@ -24,6 +26,6 @@ function createDevice(): Device {
 
 configureApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl() });
 
-const device = createDevice();
+const device = process.env.EXPO_PUBLIC_FAKE_API ? attachFakeApi(createDevice()) : createDevice();
 
 registerRootComponent(() => createElement(App, { device }));

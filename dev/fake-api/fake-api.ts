@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import { createRouter, FakeRefusal, type FakeRoutes } from './router';
 import { buildSampleAssignments, SAMPLE_CLASS } from './sample-homework';
 
@@ -5,7 +7,8 @@ import type { Schemas } from '@/services/api/client';
 import { computeTotalScore, scoreResponse } from '@/utils/objective-scoring';
 
 const SAMPLE_STUDENT: Schemas['Profile'] = {
-  id: 'sample-student',
+  // A new id on each load keeps out what the device stored for an earlier instance of this API.
+  id: randomUUID(),
   email: 'student@example.com',
   role: 'student',
   displayName: 'Sample student',
@@ -131,7 +134,7 @@ export function createFakeApi({ assignments = buildSampleAssignments(), isMember
     '/auth/signup': { post: () => session },
     '/auth/login': { post: () => session },
     '/auth/logout': { post: () => undefined },
-    '/me': { get: () => SAMPLE_STUDENT },
+    '/me': { get: () => SAMPLE_STUDENT, patch: () => SAMPLE_STUDENT },
     '/classes': { get: () => ({ items: state.isMember ? [SAMPLE_CLASS] : [] }) },
     '/classes/join': { post: ({ body }) => joinClass(body.code) },
     '/classes/{id}/membership': { delete: () => void (state.isMember = false) },

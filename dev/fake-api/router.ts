@@ -1,7 +1,7 @@
 import type { Fetch } from '@/services/api/client';
 import type { paths } from '@/services/api/schema';
 
-type Method = 'get' | 'post' | 'put' | 'delete';
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 type JsonOf<Message> = Message extends { content: { 'application/json': infer Json } }
   ? Json
   : undefined;
