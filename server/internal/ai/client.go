@@ -7,6 +7,8 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"strconv"
+	"time"
 
 	"github.com/openai/openai-go/v3"
 	"github.com/openai/openai-go/v3/option"
@@ -64,10 +66,26 @@ func IsProviderFailure(err error) bool {
 	return errors.Is(err, ErrUnavailable) || errors.Is(err, ErrInvalidReply)
 }
 
+// GetRetryAfter returns the wait that the provider asked for when it refused a request, or 0.
+func GetRetryAfter(err error) time.Duration {
+	refusal, isRefusal := errors.AsType[*openai.Error](err)
+	if !isRefusal || refusal.Response == nil {
+		return 0
+	}
+	seconds, err := strconv.ParseUint(refusal.Response.Header.Get("Retry-After"), 10, 32)
+	if err != nil {
+		return 0
+	}
+	return time.Duration(seconds) * time.Second
+}
+
 // wrapRequestError keeps a cancellation by the caller distinct from a failure of the provider.
 func wrapRequestError(callerCtx context.Context, operation string, err error) error {
 	if callerCtx.Err() != nil {
 		return fmt.Errorf("%s: %w", operation, callerCtx.Err())
 	}
-	return fmt.Errorf("%s: %w: %s", operation, ErrUnavailable, err.Error())
+	if errors.Is(err, context.DeadlineExceeded) {
+		return fmt.Errorf("%s: %w: no reply within AI_TIMEOUT", operation, ErrUnavailable)
+	}
+	return fmt.Errorf("%s: %w: %w", operation, ErrUnavailable, err)
 }

@@ -3,6 +3,8 @@ package ai_test
 import (
 	"context"
 	"errors"
+	"net/http"
+	"net/http/httptest"
 	"strings"
 	"testing"
 	"time"
@@ -81,6 +83,20 @@ func TestEachFaultIsOneFailedRequest(t *testing.T) {
 			})
 		}
 	}
+}
+
+func TestRefusalCarriesTheProvidersRetryAfter(t *testing.T) {
+	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
+		writer.Header().Set("Retry-After", "7")
+		http.Error(writer, `{"error": {"message": "rate limited"}}`, http.StatusTooManyRequests)
+	}))
+	defer server.Close()
+	client, err := ai.NewClient(ai.Config{Chat: ai.Endpoint{BaseURL: server.URL, Model: "model"}, Timeout: time.Minute})
+	require.NoError(t, err)
+
+	_, err = completeScore(t.Context(), client)
+
+	assert.Equal(t, 7*time.Second, ai.GetRetryAfter(err))
 }
 
 func TestCompleteRejectsReplyOutsideItsShape(t *testing.T) {

@@ -18,6 +18,9 @@ import (
 // maxAttempts is the number of failures that set an answer to error.
 const maxAttempts = 3
 
+// maxRetryAfter bounds the wait that a provider can ask for between attempts.
+const maxRetryAfter = 30 * time.Second
+
 // markAnswer scores or fails a pending answer. It does nothing while another worker holds it.
 func (w *Worker) markAnswer(ctx context.Context, answerID uuid.UUID) error {
 	held, err := acquireLease(ctx, w.options.DB, answerID)
@@ -63,7 +66,7 @@ func (w *Worker) runAttempts(ctx context.Context, answerID uuid.UUID, input Inpu
 		select {
 		case <-ctx.Done():
 			return nil, ctx.Err()
-		case <-time.After(w.options.Config.RetryDelay * time.Duration(attempt)):
+		case <-time.After(max(w.options.Config.RetryDelay*time.Duration(attempt), min(ai.GetRetryAfter(err), maxRetryAfter))):
 		}
 	}
 }
