@@ -18,14 +18,14 @@ type correctionRule struct {
 
 var correctionRules = []correctionRule{
 	{
-		regexp.MustCompile(`^(我们|他们|我|你|他|她)(.+?)(星期[一二三四五六天日]|昨天|今天|明天|周末)([。！]?)$`), "$1$3$2$4",
+		regexp.MustCompile(`^(我们|他们|我|你|他|她)([去看买吃喝打学].+?)(星期[一二三四五六天日]|昨天|今天|明天|周末)([。！]?)$`), "$1$3$2$4",
 		contract.CorrectionCategoryWordOrder, "A time word comes before the verb.",
 	},
 	{
 		regexp.MustCompile(`(吃饭|看书|学习|工作|打球)(在(?:家|学校|饭馆|图书馆|公园))`), "$2$1",
 		contract.CorrectionCategoryWordOrder, "Say where before you say what you do.",
 	},
-	{regexp.MustCompile(`个(书|词典)`), "本$1", contract.CorrectionCategoryMeasureWord, "Books take the measure word 本."},
+	{regexp.MustCompile(`个(书|词典)([^店包架房]|$)`), "本$1$2", contract.CorrectionCategoryMeasureWord, "Books take the measure word 本."},
 	{regexp.MustCompile(`个(茶|咖啡|水|牛奶)([^果]|$)`), "杯$1$2", contract.CorrectionCategoryMeasureWord, "Drinks are counted in cups: 杯."},
 	{regexp.MustCompile(`个(猫|狗|鸟)`), "只$1", contract.CorrectionCategoryMeasureWord, "Small animals take the measure word 只."},
 	{regexp.MustCompile(`(^|[^十第])二(个|本|杯|只)`), "${1}两$2", contract.CorrectionCategoryMeasureWord, "Use 两, not 二, before a measure word."},
