@@ -26,6 +26,7 @@ var steps = []func(s *seeder){
 	seedStreak,
 	seedWordBook,
 	seedOpenAnswers,
+	seedSpeaking,
 	seedWordListDraft,
 	seedPlacement,
 }

@@ -59,6 +59,7 @@ func (s *Server) registerRawRoutes(routes gin.IRoutes) {
 	routes.GET("/events", s.streamEvents)
 	routes.POST("/ai/chat", s.handleRaw(s.sendChatMessage))
 	routes.PUT("/files/:id", s.handleRaw(s.uploadFile))
+	routes.POST("/ai/speech", s.handleRaw(s.scoreSpeech))
 	routes.POST("/word-lists/file", s.handleRaw(s.parseWordListFile))
 	routes.GET(storage.MediaPrefix+"/:name", s.handleRaw(s.requireSignature),
 		static.Serve(storage.MediaPrefix, static.LocalFile(s.Files.Directory(), false)), s.handleRaw(reportMissingFile))

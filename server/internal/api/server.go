@@ -15,6 +15,7 @@ import (
 	"tongzhuo/server/internal/placement"
 	"tongzhuo/server/internal/practice"
 	"tongzhuo/server/internal/progress"
+	"tongzhuo/server/internal/pronunciation"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
 	"tongzhuo/server/internal/synthesis"
@@ -27,18 +28,19 @@ type Server struct {
 	Logger *slog.Logger
 	Info   contract.ServerInfo
 
-	Accounts    *account.Service
-	Assignments *assignment.Service
-	Assistant   *assistant.Service
-	Authoring   *authoring.Service
-	Classes     *classroom.Service
-	Events      *events.Bus
-	Files       *storage.Store
-	Library     *exercise.Library
-	Marking     *marking.Service
-	Placement   *placement.Service
-	Practice    *practice.Service
-	Submissions *submission.Service
+	Accounts      *account.Service
+	Assignments   *assignment.Service
+	Assistant     *assistant.Service
+	Authoring     *authoring.Service
+	Classes       *classroom.Service
+	Events        *events.Bus
+	Files         *storage.Store
+	Library       *exercise.Library
+	Marking       *marking.Service
+	Placement     *placement.Service
+	Practice      *practice.Service
+	Pronunciation *pronunciation.Service
+	Submissions   *submission.Service
 
 	PasswordResets *account.PasswordResets
 	Progress       *progress.Service

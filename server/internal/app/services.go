@@ -15,6 +15,7 @@ import (
 	"tongzhuo/server/internal/marking"
 	"tongzhuo/server/internal/placement"
 	"tongzhuo/server/internal/practice"
+	"tongzhuo/server/internal/pronunciation"
 	"tongzhuo/server/internal/ratelimit"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/submission"
@@ -43,6 +44,7 @@ func (a *App) buildServices(options Options) error {
 	services.Submissions = submission.NewService(a.DB, files, a.Events, now)
 	services.Assignments = assignment.NewService(a.DB, files, services.Submissions, a.Events)
 	services.Marking = marking.NewService(a.AI, a.AIQuota)
+	services.Pronunciation = pronunciation.NewService(a.DB, a.AI, limiter, a.AIQuota)
 	services.Synthesis = synthesis.NewService(a.DB, a.AI, config.AI, files, a.AIQuota)
 
 	services.Assistant = &assistant.Service{
@@ -56,7 +58,7 @@ func (a *App) buildServices(options Options) error {
 
 	worker, err := marking.NewWorker(marking.WorkerOptions{
 		Config: config.Marking, DB: a.DB, Redis: a.Redis, Queue: config.RedisPrefix + ":marking",
-		Markers: marking.NewTextMarkers(a.AI), Results: services.Submissions, Logger: options.Logger,
+		Markers: services.Pronunciation.ExtendMarkers(marking.NewTextMarkers(a.AI), files), Results: services.Submissions, Logger: options.Logger,
 	})
 	if err != nil {
 		return err
