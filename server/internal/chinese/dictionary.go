@@ -30,10 +30,10 @@ type Entry struct {
 
 var (
 	// crossReference matches CC-CEDICT's notation for another word: 一點|一点[yi1 dian3].
-	crossReference = regexp.MustCompile(`(?:\p{Han}+\|)?(\p{Han}*) ?\[([A-Za-z:1-5 ]+)\]`)
+	crossReference = regexp.MustCompile(`(?:\p{Han}+\|)?(\p{Han}*) ?\[([A-Za-z:1-5 ,·-]+)\]`)
 	// vulgarMeaning is left out of a word that has other meanings.
 	vulgarMeaning  = regexp.MustCompile(`\(vulgar\)`)
-	variantMeaning = regexp.MustCompile(`^(?:\w+ )?variant of (?:\p{Han}+\|)?(\p{Han}+)`)
+	variantMeaning = regexp.MustCompile(`^(?:(?:\w+ )?variant of|see) (?:\p{Han}+\|)?(\p{Han}+)`)
 	usageNote      = regexp.MustCompile(`\([^)]*\)`)
 )
 
@@ -43,7 +43,7 @@ func (e Entry) ShortMeaning() string {
 		return ""
 	}
 	sense, _, _ := strings.Cut(usageNote.ReplaceAllString(e.Meanings[0], ""), ";")
-	if sense = strings.Join(strings.Fields(sense), " "); sense != "" {
+	if sense = strings.ReplaceAll(strings.Join(strings.Fields(sense), " "), " ,", ","); sense != "" {
 		return sense
 	}
 	return strings.Trim(e.Meanings[0], "()")

@@ -32,6 +32,12 @@ func TestLookupGivesVariantTheMeaningsOfItsWord(t *testing.T) {
 	assert.Equal(t, chinese.Lookup("一点")[0].Meanings, entry.Meanings)
 }
 
+func TestShortMeaningIsTheEverydayOne(t *testing.T) {
+	for word, expected := range map[string]string{"年": "year", "钱": "money", "干": "to do", "里": "inside", "吗": "question particle"} {
+		assert.Equal(t, expected, chinese.Lookup(word)[0].ShortMeaning(), word)
+	}
+}
+
 func TestLookupReturnsNilForUnknownWord(t *testing.T) {
 	assert.Nil(t, chinese.Lookup("苹果银行"))
 	assert.Nil(t, chinese.Lookup(""))
@@ -41,6 +47,7 @@ func TestSearchRanksExpectedWordFirst(t *testing.T) {
 	for query, expected := range map[string]string{
 		"银行": "银行", "銀行": "银行", "yinhang": "银行", "yín háng": "银行", "yin2hang2": "银行", "Bank": "银行",
 		"mai3": "买", "mài": "卖", "to eat": "吃", "apple": "苹果", "lü4": "绿", "hello": "你好", "pengyo": "朋友",
+		"xi'an": "西安", "teacher": "老师",
 	} {
 		entries := chinese.Search(query, 5)
 

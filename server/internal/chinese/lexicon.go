@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"compress/gzip"
 	_ "embed"
+	"encoding/binary"
 	"fmt"
 	"io"
 	"math"
@@ -18,10 +19,6 @@ var (
 	dictionaryFile []byte
 	//go:embed data/simplified-forms.tsv.gz
 	simplifiedFormsFile []byte
-	//go:embed data/word-readings.txt
-	wordReadingsFile string
-	//go:embed data/split-words.txt
-	splitWordsFile string
 )
 
 // record is one dictionary line. Its fields share the memory of the decompressed file.
@@ -78,6 +75,8 @@ func loadLexicon() *lexicon {
 
 func decompress(file []byte) string {
 	var content strings.Builder
+	// A gzip file ends with the size of its content; growing once halves the peak memory of loading.
+	content.Grow(int(binary.LittleEndian.Uint32(file[len(file)-4:])))
 	reader, err := gzip.NewReader(bytes.NewReader(file))
 	if err == nil {
 		_, err = io.Copy(&content, reader) //nolint:gosec // The file is embedded, so its size is known.
@@ -163,28 +162,6 @@ func (l *lexicon) indexTraditionalReadings() {
 			l.traditionalReadings[record.traditional] = pinyin
 		}
 	}
-}
-
-func (l *lexicon) applyCorrections() {
-	for _, fields := range splitDataLines(wordReadingsFile) {
-		for _, field := range fields {
-			spelling, pinyin, _ := strings.Cut(field, ":")
-			l.requireWord(spelling).pinyin = strings.ReplaceAll(pinyin, "-", " ")
-		}
-	}
-	for _, fields := range splitDataLines(splitWordsFile) {
-		for _, spelling := range fields {
-			l.requireWord(spelling).cost = float32(math.Inf(1))
-		}
-	}
-}
-
-func (l *lexicon) requireWord(spelling string) *lexeme {
-	word := l.words[spelling]
-	if word == nil {
-		panic(fmt.Sprintf("chinese: corrected word %q is not in the dictionary", spelling))
-	}
-	return word
 }
 
 // splitDataLines returns the whitespace-separated fields of each line that is not blank or a # comment.

@@ -7,6 +7,7 @@ import (
 	"strings"
 	"sync"
 	"unicode"
+	"unicode/utf8"
 )
 
 // Match qualities. A result's score is its quality plus the natural logarithm of its frequency (0 to 15).
@@ -17,6 +18,10 @@ const (
 	qualitySense    = 9.0
 	qualityExact    = 16.0
 	qualityHeadword = 40.0
+
+	rareReadingPenalty = 5.0
+	// characterPenalty applies to English queries: a lone character such as 师 is often only part of a word.
+	characterPenalty = 1.5
 )
 
 // searchRow is a record prepared for matching.
@@ -67,7 +72,7 @@ func Search(query string, limit int) []Entry {
 		score := quality + math.Log1p(float64(row.word.frequency))
 		// The frequency is the headword's, which its rarer readings do not deserve.
 		if !strings.EqualFold(row.record.pinyin, row.word.pinyin) || row.record.pinyin[0] < 'a' && row.record != &row.word.records[0] {
-			score -= 3
+			score -= rareReadingPenalty
 		}
 		results = append(results, result{row, score})
 	}
@@ -78,7 +83,11 @@ func Search(query string, limit int) []Entry {
 		if len(entries) >= limit {
 			break
 		}
-		if entry := l.newEntry(result.row.word, *result.row.record); len(entry.Meanings) > 0 {
+		entry := l.newEntry(result.row.word, *result.row.record)
+		isListed := slices.ContainsFunc(entries, func(listed Entry) bool {
+			return listed.Simplified == entry.Simplified && slices.Equal(listed.Syllables, entry.Syllables)
+		})
+		if len(entry.Meanings) > 0 && !isListed {
 			entries = append(entries, entry)
 		}
 	}
@@ -88,7 +97,8 @@ func Search(query string, limit int) []Entry {
 func newMatcher(query string) func(*searchRow) float64 {
 	if ContainsHan(query) {
 		simplified := Simplify(strings.TrimFunc(query, func(character rune) bool { return !IsHan(character) }))
-		return func(row *searchRow) float64 { return rateHeadword(row.word.simplified, simplified) }
+		isPhrase := Lookup(simplified) == nil
+		return func(row *searchRow) float64 { return rateHeadword(row.word.simplified, simplified, isPhrase) }
 	}
 	if !strings.ContainsFunc(query, unicode.IsLetter) {
 		return func(*searchRow) float64 { return qualityNone }
@@ -99,12 +109,20 @@ func newMatcher(query string) func(*searchRow) float64 {
 		letters = extractLetters(FormatNumbered(syllables))
 	}
 	english := strings.TrimPrefix(query, "to ")
+	// Without tones or separators, "xian" may be one syllable or two.
+	if letters == query {
+		syllables = nil
+	}
 	return func(row *searchRow) float64 {
-		return max(ratePinyin(row, letters, syllables), rateMeanings(row.meanings, english))
+		meaningQuality := rateMeanings(row.meanings, english)
+		if meaningQuality >= qualitySense && utf8.RuneCountInString(row.word.simplified) == 1 {
+			meaningQuality -= characterPenalty
+		}
+		return max(ratePinyin(row, letters, syllables), meaningQuality)
 	}
 }
 
-func rateHeadword(headword, query string) float64 {
+func rateHeadword(headword, query string, isPhrase bool) float64 {
 	switch {
 	case headword == query:
 		return qualityHeadword
@@ -112,23 +130,23 @@ func rateHeadword(headword, query string) float64 {
 		return qualityPrefix
 	case strings.Contains(headword, query):
 		return qualityContains
-	case strings.Contains(query, headword):
+	case isPhrase && strings.Contains(query, headword):
 		// A phrase finds its words, the longest first.
 		return qualityContains + float64(len(headword))
 	}
 	return qualityNone
 }
 
-// ratePinyin requires the tones that were typed. syllables is nil while the last syllable is incomplete.
+// ratePinyin requires the tones and syllable boundaries that were typed. syllables is nil where there are none.
 func ratePinyin(row *searchRow, letters string, syllables []Syllable) float64 {
 	if !strings.HasPrefix(row.letters, letters) {
 		return qualityNone
 	}
-	if slices.ContainsFunc(syllables, func(typed Syllable) bool { return typed.Tone != NeutralTone }) {
+	if syllables != nil {
 		readings := newSyllables(strings.ToLower(row.record.pinyin))
 		characters := []rune(row.word.simplified)
 		for index, typed := range syllables {
-			if index >= len(readings) || readings[index].Base != typed.Base {
+			if index >= len(readings) || !strings.HasPrefix(readings[index].Base, typed.Base) {
 				return qualityNone
 			}
 			hasVariableTone := characters[index] == '一' || characters[index] == '不' || index > 0 && readings[index].Tone == NeutralTone
