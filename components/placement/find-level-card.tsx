@@ -43,7 +43,7 @@ export function FindLevelCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, gap: spacing.xs },
+  card: { paddingHorizontal: 14, gap: spacing.sm },
   top: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Mascot } from '@/components/ui/mascot';
@@ -8,15 +8,26 @@ import { OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { LEVELS } from '@/utils/placement';
 
+/** The display size fits a label as short as "Level 4" beside the mascot, on a regular phone. */
+const MAX_DISPLAY_LENGTH = 7;
+const MIN_DISPLAY_WIDTH = 360;
+
 export function LevelCard({ level }: { level: number }) {
   const { t } = useTranslation('placement');
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const label = t('level', { level });
+  const fitsDisplaySize = width >= MIN_DISPLAY_WIDTH && label.length <= MAX_DISPLAY_LENGTH;
   return (
     <Card tone="primary" style={styles.card}>
       <View style={styles.texts}>
         <Text variant="label">{t('levelScale')}</Text>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
-          {t('level', { level })}
+        <Text
+          role="heading"
+          variant={fitsDisplaySize ? 'display' : 'title'}
+          maxFontSizeMultiplier={1.2}
+        >
+          {label}
         </Text>
         <View aria-hidden style={styles.segments}>
           {LEVELS.map((segmentLevel) => (

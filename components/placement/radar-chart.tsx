@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line, Polygon } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
@@ -17,6 +17,8 @@ interface RadarChartProps {
 /** The drawing's origin is its centre, and a score is a distance from it. */
 const VIEW_BOX = '-104 -104 208 208';
 const GRID_SCORES = [100, 66.7, 33.3];
+/** The drawing's width in side labels. It shrinks as the text grows. */
+const DRAWING_FLEX = 2.2;
 
 /** The layout mirrors the side labels in a right-to-left language, so the drawing does too. */
 function formatPoints({ listen, speak = 0, read, write }: SkillScores, isRtl: boolean): string {
@@ -27,6 +29,7 @@ function formatPoints({ listen, speak = 0, read, write }: SkillScores, isRtl: bo
 export function RadarChart({ scores, previousScores }: RadarChartProps) {
   const { t } = useTranslation('placement');
   const { colors, isRtl } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const renderLabel = (skill: Skill) => (
     <AxisLabel skill={skill} score={scores[skill]} previousScore={previousScores?.[skill]} />
   );
@@ -35,7 +38,7 @@ export function RadarChart({ scores, previousScores }: RadarChartProps) {
       {renderLabel('listen')}
       <View style={styles.middle}>
         {renderLabel('write')}
-        <View aria-hidden style={styles.drawing}>
+        <View aria-hidden style={[styles.drawing, { flex: DRAWING_FLEX / fontScale }]}>
           <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
             {GRID_SCORES.map((score) => (
               <Polygon
@@ -110,7 +113,7 @@ function AxisLabel({ skill, score, previousScore }: AxisLabelProps) {
 const styles = StyleSheet.create({
   chart: { alignItems: 'center', gap: 2 },
   middle: { flexDirection: 'row', alignItems: 'center', width: '100%', maxWidth: 400 },
-  drawing: { flex: 2.5, aspectRatio: 1 },
+  drawing: { aspectRatio: 1 },
   sideLabel: { flex: 1, alignItems: 'center' },
   endLabel: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });

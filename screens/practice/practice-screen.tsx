@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { FindLevelCard } from '@/components/placement/find-level-card';
@@ -5,7 +6,9 @@ import { PlacementRow } from '@/components/placement/placement-row';
 import { PracticeModes } from '@/components/practice/practice-modes';
 import { UnfinishedSetRow } from '@/components/practice/unfinished-set-row';
 import { Badge } from '@/components/ui/badge';
+import { IllustrationTile } from '@/components/ui/illustration';
 import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { useProfile } from '@/contexts/session-context';
@@ -15,6 +18,7 @@ import { useIsOnline } from '@/hooks/use-sync';
 
 export function PracticeScreen() {
   const { t } = useTranslation(['practice', 'placement', 'common']);
+  const navigation = useNavigation();
   const { level } = useProfile();
   const isOnline = useIsOnline();
   const overview = usePracticeOverview();
@@ -43,6 +47,15 @@ export function PracticeScreen() {
 
       <SectionLabel label={t('placement:yourLevel')} />
       <PlacementRow placement={placement.data} />
+
+      <SectionLabel label={t('yourWords')} />
+      <Row
+        title={t('wordBook.title')}
+        subtitle={t('wordBook.subtitle')}
+        leading={<IllustrationTile name="books" />}
+        showsChevron
+        onPress={() => navigation.navigate('WordBook')}
+      />
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ var steps = []func(s *seeder){
 	seedOpenAnswers,
 	seedSpeaking,
 	seedWordListDraft,
-	seedPlacement,
+	seedPractice,
 }
 
 // seeder is the state that the steps share. Its methods panic with a seedError, which

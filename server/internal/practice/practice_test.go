@@ -50,6 +50,19 @@ func (f fixture) getOverview() contract.PracticeOverview {
 	return testapp.Call[contract.PracticeOverview](f.student, "GET", "/ai/practice", nil)
 }
 
+// recordWrongSecondTones stores a recording in which 茶 was twice heard with the fourth tone.
+func (f fixture) recordWrongSecondTones() {
+	require.NoError(f.t, f.DB.Exec(`
+		WITH assessment AS (
+			INSERT INTO speech_assessments (id, user_id, fingerprint, mode, result, created_at)
+			VALUES (gen_random_uuid(), ?, '', 'word', '{}', now()) RETURNING id, user_id
+		)
+		INSERT INTO scored_syllables (assessment_id, position, user_id, hanzi, pinyin, tone, heard_tone, tone_score,
+			initial, heard_initial, initial_score, final, heard_final, final_score, created_at)
+		SELECT id, position, user_id, '茶', 'chá', 2, 4, 20, 'ch', 'ch', 90, 'a', 'a', 90, now()
+		FROM assessment, generate_series(0, 1) AS position`, f.student.ID).Error)
+}
+
 // prepareTonesSet starts one set and runs the workers until the next one is prepared.
 func (f fixture) prepareTonesSet() contract.SubmissionDetail {
 	first := f.startSet(tonesRequest)
@@ -110,6 +123,36 @@ func TestSetIsGeneratedAtTheStudentsLevel(t *testing.T) {
 	f.startSet(tonesRequest)
 
 	assert.Equal(t, 5, f.Provider.RequestsFor(wordsPrompt)[0].Level)
+}
+
+func TestSetLeansOnSavedWords(t *testing.T) {
+	f := startFixture(t)
+	require.NoError(t, f.DB.Exec(`INSERT INTO saved_words (id, user_id, text, pinyin, meaning, simplified, pinyin_letters, created_at)
+		VALUES (gen_random_uuid(), ?, '熊貓', 'xióngmāo', 'panda', '熊猫', 'xiongmao', now())`, f.student.ID).Error)
+
+	f.startSet(tonesRequest)
+
+	assert.Contains(t, string(f.Provider.RequestsFor(wordsPrompt)[0].Input), `"savedWords":["熊猫"]`)
+}
+
+func TestSetLeansOnWeakSounds(t *testing.T) {
+	f := startFixture(t)
+	f.recordWrongSecondTones()
+
+	f.startSet(tonesRequest)
+
+	assert.Contains(t, string(f.Provider.RequestsFor(wordsPrompt)[0].Input), `"sounds":[{"kind":"tone","value":"2"}]`)
+}
+
+func TestRequestedSoundsReplaceWeakSounds(t *testing.T) {
+	f := startFixture(t)
+	f.recordWrongSecondTones()
+	request := tonesRequest
+	request.Sounds = []contract.PracticeSound{{Kind: "tone", Value: "4"}}
+
+	f.startSet(request)
+
+	assert.Contains(t, string(f.Provider.RequestsFor(wordsPrompt)[0].Input), `"sounds":[{"kind":"tone","value":"4"}]`)
 }
 
 func TestProviderFailureStartsNoSet(t *testing.T) {
