@@ -33,7 +33,7 @@ function restrictImports(upperDirectories) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server/', '**/dist/', '**/.expo/', 'services/api/schema.d.ts']),
+  globalIgnores(['server/', '**/dist/', 'test-results/', '**/.expo/', 'services/api/schema.d.ts']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
