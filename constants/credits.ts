@@ -15,6 +15,20 @@ export const CREDITS = [
     url: 'https://github.com/fxsjy/jieba',
   },
   {
+    name: 'Rime Essay',
+    purpose: 'words',
+    authors: 'Rime developers',
+    licence: 'LGPL-3.0',
+    url: 'https://github.com/rime/rime-essay',
+  },
+  {
+    name: 'Unihan',
+    purpose: 'readings',
+    authors: 'Unicode, Inc.',
+    licence: 'Unicode License',
+    url: 'https://www.unicode.org/reports/tr38',
+  },
+  {
     name: 'CPP',
     purpose: 'readings',
     authors: 'Kyubyong Park, Seanie Lee',

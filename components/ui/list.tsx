@@ -54,7 +54,7 @@ export function List<Item>({
       <FlashList
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={listProps.data?.length ? styles.content : styles.emptyContent}
         // By default FlashList scrolls past a row that is inserted at the top.
         maintainVisibleContentPosition={{ disabled: true }}
         ItemSeparatorComponent={Separator}
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   // The list spans the gutter so that its scroll indicator does not cover the rows.
   container: { flex: 1, marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.lg },
+  emptyContent: { flexGrow: 1, paddingHorizontal: spacing.lg },
   separator: { height: 10 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md, paddingVertical: spacing.md },

@@ -24,8 +24,10 @@ func seedStreak(s *seeder) {
 		set.ID, set.StudentID, set.Kind = uuid.New(), student.ID, contract.SubmissionKindPractice
 		checkError(s.Services.Submissions.CreateOwnSet(s.DB, set))
 		exercises := requireValue(s.Services.Submissions.GetSubmission(s.ctx, student, set.ID)).Exercises
-		for position, response := range s.simulateResponses(student, exercises) {
-			input := contract.AnswerInput{SubmissionID: set.ID, ExerciseID: exercises[position].ID, Response: response}
+		for _, exercise := range exercises {
+			// Older sets have more mistakes, so the trends rise.
+			response := buildResponse(exercise.ExerciseContent, s.random.Float64() < 0.9-0.1*float64(index))
+			input := contract.AnswerInput{SubmissionID: set.ID, ExerciseID: exercise.ID, Response: response}
 			requireValue(s.Services.Submissions.SaveAnswer(s.ctx, student, uuid.New(), input))
 		}
 		requireValue(s.Services.Submissions.Submit(s.ctx, student, set.ID, contract.SubmitRequest{}))
