@@ -11,7 +11,7 @@ test.use({
   viewport: { width, height },
   colorScheme,
   language,
-  deviceScaleFactor: 2,
+  deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
 });
 
 for (const { name, open } of listScreenStates()) {

@@ -1,8 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect } from 'react';
 import { z } from 'zod';
 
 import { api, unwrap, type Schemas } from '@/services/api/client';
+import { buildRecordingUpload } from '@/services/sync/attempts';
 import { buildSubmissionQuery } from '@/services/sync/homework-queries';
 import { homeworkKeys } from '@/services/sync/query-keys';
 import { parseScore } from '@/utils/review';
@@ -18,12 +20,15 @@ const PREFETCH_COUNT = 3;
 const reviewSchema = z.object({
   teacherScore: z.number().optional(),
   teacherComment: z.string().optional(),
+  teacherAudioId: z.string().optional(),
 });
 
 /** A field is absent until the teacher edits it. */
 const reviewDraftSchema = z.object({
   scoreText: z.string().optional(),
   comment: z.string().optional(),
+  /** The file store key of a new voice comment; null removes the submission's own. */
+  voiceFileKey: z.string().nullable().optional(),
 });
 
 /** Returns a function that shows a submission as it will be once its queued review is sent. */
@@ -33,11 +38,16 @@ export function useQueuedReviews() {
     (submission: Submission): Submission & { isReviewQueued?: boolean } => {
       const write = writes.findLast(({ groupId }) => groupId === submission.id);
       if (!write) return submission;
-      const { teacherScore, teacherComment } = reviewSchema.parse(write.request.body);
+      const { teacherScore, teacherComment, teacherAudioId } = reviewSchema.parse(
+        write.request.body,
+      );
       return {
         ...submission,
         teacherScore,
         teacherComment,
+        teacherAudioId,
+        teacherAudioUrl:
+          teacherAudioId === submission.teacherAudioId ? submission.teacherAudioUrl : undefined,
         state: 'returned',
         isReviewQueued: true,
       };
@@ -81,28 +91,45 @@ export const MAX_COMMENT_LENGTH = 2000;
 /** The teacher's score and comment. Edits are drafted on the device, and sending goes through the queue. */
 export function useReviewForm(submission: Submission, studentName: string) {
   const { id, title, totalScore } = submission;
-  const { queue } = useSync();
+  const { queue, files, userId } = useSync();
   const [draft, setDraft, discardDraft] = useDraft(`reviews/${id}`, reviewDraftSchema);
   const scoreText = draft?.scoreText ?? String(submission.teacherScore ?? totalScore ?? '');
   const comment = draft?.comment ?? submission.teacherComment ?? '';
   const score = parseScore(scoreText);
 
+  const voiceFileKey = draft?.voiceFileKey ?? undefined;
+  const storedAudioId = draft?.voiceFileKey === undefined ? submission.teacherAudioId : undefined;
+
+  /** `uri` is a new recording, or null to remove the voice comment. */
+  async function setVoiceComment(uri: string | null) {
+    setDraft({ ...draft, voiceFileKey: uri && (await files.save(userId, uri)) });
+    if (voiceFileKey) await files.remove(voiceFileKey);
+  }
+
   async function queueReview() {
     // An untouched automatic total is not stored as the teacher's score, so a regrade still applies.
     const teacherScore = draft?.scoreText === undefined ? submission.teacherScore : score;
-    await queue.enqueue({
-      request: {
-        method: 'PUT',
-        path: REVIEW_PATH,
-        params: { id },
-        body: { teacherScore, teacherComment: comment },
+    const group = { groupId: id, title: `${studentName} · ${title}` };
+    const teacherAudioId = voiceFileKey ? randomUUID() : storedAudioId;
+    const uploads =
+      voiceFileKey && teacherAudioId
+        ? [{ ...group, ...buildRecordingUpload(teacherAudioId, voiceFileKey) }]
+        : [];
+    await queue.enqueueAll([
+      ...uploads,
+      {
+        ...group,
+        request: {
+          method: 'PUT',
+          path: REVIEW_PATH,
+          params: { id },
+          body: { teacherScore, teacherComment: comment, teacherAudioId },
+        },
+        userTexts: comment ? [comment] : [],
+        replyKey: homeworkKeys.submission(id),
+        invalidates: [homeworkKeys.all],
       },
-      groupId: id,
-      title: `${studentName} · ${title}`,
-      userTexts: comment ? [comment] : [],
-      replyKey: homeworkKeys.submission(id),
-      invalidates: [homeworkKeys.all],
-    });
+    ]);
     discardDraft();
   }
 
@@ -112,6 +139,11 @@ export function useReviewForm(submission: Submission, studentName: string) {
     comment,
     setScoreText: (text: string) => setDraft({ ...draft, scoreText: text }),
     setComment: (text: string) => setDraft({ ...draft, comment: text }),
+    voiceComment:
+      voiceFileKey || storedAudioId
+        ? { fileKey: voiceFileKey, url: storedAudioId && submission.teacherAudioUrl }
+        : undefined,
+    setVoiceComment,
     queueReview,
   };
 }

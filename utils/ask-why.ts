@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 
 import type { Schemas } from '@/services/api/client';
 
+import { describeResponse, getKeyResponse } from './response-text';
+
 type Exercise = Schemas['ExerciseContent'];
 type Response = Schemas['AnswerResponse'];
 type Translate = TFunction<'assistant'>;
@@ -19,18 +21,6 @@ function truncatePart(text: string): string {
   return `${characters.slice(0, MAX_PART_LENGTH - 1).join('')}…`;
 }
 
-function describeResponse(t: Translate, exercise: Exercise, response: Response) {
-  const { value, optionIndex, matches, words } = response;
-  if (value !== undefined) return t(value ? 'askWhy.true' : 'askWhy.false');
-  if (optionIndex !== undefined) return exercise.options?.[optionIndex];
-  if (!matches) return words?.join('');
-  return exercise.pairs
-    ?.map(
-      ({ left, leftPicture }, index) => `${left || leftPicture || index + 1} = ${matches[index]}`,
-    )
-    .join(', ');
-}
-
 function listParts(t: Translate, mistake: Mistake) {
   if ('original' in mistake) {
     return [
@@ -39,17 +29,12 @@ function listParts(t: Translate, mistake: Mistake) {
     ] as const;
   }
   const { exercise, response } = mistake;
-  const key: Response = {
-    ...exercise.answer,
-    words: exercise.answer?.orders?.[0],
-    matches: exercise.pairs?.map((pair) => pair.right),
-  };
   return [
     ['question', exercise.prompt],
     ['text', exercise.referenceText ?? exercise.audioText],
     ['options', exercise.options?.join(' / ')],
     ['mine', describeResponse(t, exercise, response)],
-    ['correct', describeResponse(t, exercise, key)],
+    ['correct', describeResponse(t, exercise, getKeyResponse(exercise))],
   ] as const;
 }
 

@@ -20,7 +20,7 @@ const MISSING_ANSWER: ReviewedAnswer = {
   annotations: {},
 };
 
-function AnswerStatus({ answer, audience }: Omit<AnswerReviewProps, 'exercise'>) {
+export function AnswerStatus({ answer, audience }: Omit<AnswerReviewProps, 'exercise'>) {
   const { t } = useTranslation(['exercise', 'marking']);
   if (answer.state === 'error') {
     return <Badge label={t('review.error')} tone="danger" icon="alert-circle" />;

@@ -11,7 +11,9 @@ import type { Schemas } from '@/services/api/client';
 import { showErrorToast } from '@/services/toast';
 import { countCodePoints } from '@/utils/text';
 
+import { SavedCommentsButton } from './saved-comments-button';
 import { ScoreStepper } from './score-stepper';
+import { VoiceCommentButton } from './voice-comment-button';
 
 interface ReviewFormProps {
   submission: Schemas['Submission'];
@@ -71,6 +73,12 @@ export function ReviewForm({ submission, studentName, hasNext, onReturned }: Rev
         maxCharacters={isCommentTooLong ? MAX_COMMENT_LENGTH : undefined}
         error={isCommentTooLong ? t('common:fieldErrors.too_long') : undefined}
         style={styles.comment}
+        trailing={
+          <>
+            <SavedCommentsButton comment={form.comment} onChange={form.setComment} />
+            <VoiceCommentButton voiceComment={form.voiceComment} onChange={form.setVoiceComment} />
+          </>
+        }
       />
       <Button
         label={getButtonLabel()}

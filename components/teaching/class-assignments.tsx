@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ReteachHint } from '@/components/insights/reteach-hint';
 import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
 import { EmptyState } from '@/components/ui/states';
@@ -33,16 +34,18 @@ export function ClassAssignments({ classroom, header }: ClassSegmentProps) {
       header={header}
       empty={classroom.isClosed && <EmptyState title={t('class.noAssignments')} />}
       footer={
-        hasPublished !== undefined &&
-        !classroom.isClosed && (
-          <FirstRunSteps
-            isDone={{
-              createClass: true,
-              publish: hasPublished,
-              invite: classroom.studentCount > 0,
-            }}
-          />
-        )
+        <>
+          {hasPublished && <ReteachHint classId={classroom.id} />}
+          {hasPublished !== undefined && !classroom.isClosed && (
+            <FirstRunSteps
+              isDone={{
+                createClass: true,
+                publish: hasPublished,
+                invite: classroom.studentCount > 0,
+              }}
+            />
+          )}
+        </>
       }
     />
   );

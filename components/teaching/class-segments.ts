@@ -1,5 +1,10 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import {
+  ClassInsights,
+  ExportGradebookButton,
+  MakeHomeworkButton,
+} from '@/components/insights/class-insights';
 import type { Schemas } from '@/services/api/client';
 
 import { ClassAssignments, NewAssignmentButton } from './class-assignments';
@@ -23,6 +28,11 @@ interface ClassSegment {
 const SEGMENTS = {
   assignments: { Content: ClassAssignments, Footer: NewAssignmentButton },
   students: { Content: ClassRoster },
+  insights: {
+    Content: ClassInsights,
+    Footer: MakeHomeworkButton,
+    HeaderAction: ExportGradebookButton,
+  },
 };
 
 export type ClassSegmentName = keyof typeof SEGMENTS;

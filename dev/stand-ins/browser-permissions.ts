@@ -15,6 +15,7 @@ export const permissions: Permissions = {
 
   async request(name) {
     if (name === 'notifications') return 'granted';
+    if ((await permissions.getStatus(name)) === 'denied') return 'denied';
     try {
       const constraints = name === 'microphone' ? { audio: true } : { video: true };
       const stream = await navigator.mediaDevices.getUserMedia(constraints);

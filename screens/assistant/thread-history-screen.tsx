@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { HistoryRow } from '@/components/assistant/history-row';
+import { DeletableRow } from '@/components/ui/deletable-row';
 import { TOPIC_ILLUSTRATIONS } from '@/components/assistant/voice-topics';
 import { IllustrationTile } from '@/components/ui/illustration';
 import { List } from '@/components/ui/list';
@@ -24,7 +24,7 @@ export function ThreadHistoryScreen({ route, navigation }: ScreenProps<'ThreadHi
         data={threads.data?.pages.flatMap((page) => page.items)}
         keyExtractor={(thread) => thread.id}
         renderItem={({ item: { id, topic, title, updatedAt } }) => (
-          <HistoryRow
+          <DeletableRow
             title={topic ? t(`voice.topics.${topic}`) : title}
             subtitle={formatDateTime(updatedAt)}
             leading={<IllustrationTile name={topic ? TOPIC_ILLUSTRATIONS[topic] : 'light-bulb'} />}

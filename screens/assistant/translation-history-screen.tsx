@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HistoryRow } from '@/components/assistant/history-row';
+import { DeletableRow } from '@/components/ui/deletable-row';
 import { IllustrationTile } from '@/components/ui/illustration';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
@@ -32,7 +32,7 @@ export function TranslationHistoryScreen({ navigation }: ScreenProps<'Translatio
         data={history.data?.pages.flatMap((page) => page.items)}
         keyExtractor={(translation) => translation.id}
         renderItem={({ item }) => (
-          <HistoryRow
+          <DeletableRow
             title={item.result}
             subtitle={item.meaning ?? item.sourceText}
             leading={<IllustrationTile name={item.fromPhoto ? 'camera' : 'globe-with-meridians'} />}

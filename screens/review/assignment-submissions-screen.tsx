@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { ByQuestionRow } from '@/components/insights/by-question-row';
 import { HandInSummary } from '@/components/review/hand-in-summary';
 import { ReturnAllButton } from '@/components/review/return-all-button';
 import { StudentSubmissionRow } from '@/components/review/student-submission-row';
@@ -76,11 +77,16 @@ export function AssignmentSubmissionsScreen(props: ScreenProps<'AssignmentSubmis
         header={
           assignment &&
           students.length > 0 && (
-            <HandInSummary
-              assignment={assignment}
-              handedInCount={students.length - groups.missing.length}
-              studentCount={students.length}
-            />
+            <>
+              <HandInSummary
+                assignment={assignment}
+                handedInCount={students.length - groups.missing.length}
+                studentCount={students.length}
+              />
+              {groups.missing.length < students.length && (
+                <ByQuestionRow assignmentId={assignmentId} />
+              )}
+            </>
           )
         }
         empty={

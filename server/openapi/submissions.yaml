@@ -191,6 +191,7 @@ components:
         totalScore: { type: integer, x-go-type-skip-optional-pointer: false }
         teacherScore: { type: integer, x-go-type-skip-optional-pointer: false }
         teacherComment: { type: string }
+        teacherAudioId: { type: string, format: uuid }
         teacherAudioUrl: { type: string }
     SubmissionDetail:
       type: object

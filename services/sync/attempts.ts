@@ -88,6 +88,11 @@ function enqueueForAttempt(
   }));
 }
 
+/** The part of a write that uploads a recording from the file store under `id`. */
+export function buildRecordingUpload(id: string, audioFileKey: string) {
+  return { request: { method: 'PUT', path: '/files/{id}', params: { id } }, audioFileKey } as const;
+}
+
 /** Records an answer on the device and queues it, after its recording if it has one. */
 export async function saveAnswer(
   sync: UserSync,
@@ -102,11 +107,8 @@ export async function saveAnswer(
   let audioFileId: string | undefined;
   if (answer.audioUri) {
     audioFileId = randomUUID();
-    writes.push({
-      ...group,
-      request: { method: 'PUT', path: '/files/{id}', params: { id: audioFileId } },
-      audioFileKey: await sync.files.save(sync.userId, answer.audioUri),
-    });
+    const audioFileKey = await sync.files.save(sync.userId, answer.audioUri);
+    writes.push({ ...group, ...buildRecordingUpload(audioFileId, audioFileKey) });
   }
   writes.push({
     ...group,

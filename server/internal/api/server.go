@@ -11,6 +11,7 @@ import (
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/events"
 	"tongzhuo/server/internal/exercise"
+	"tongzhuo/server/internal/insights"
 	"tongzhuo/server/internal/marking"
 	"tongzhuo/server/internal/placement"
 	"tongzhuo/server/internal/practice"
@@ -35,6 +36,7 @@ type Server struct {
 	Classes       *classroom.Service
 	Events        *events.Bus
 	Files         *storage.Store
+	Insights      *insights.Service
 	Library       *exercise.Library
 	Marking       *marking.Service
 	Placement     *placement.Service

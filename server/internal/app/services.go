@@ -12,6 +12,7 @@ import (
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/exercise"
+	"tongzhuo/server/internal/insights"
 	"tongzhuo/server/internal/marking"
 	"tongzhuo/server/internal/placement"
 	"tongzhuo/server/internal/practice"
@@ -43,6 +44,7 @@ func (a *App) buildServices(options Options) error {
 	services.Vocabulary = vocabulary.NewService(a.DB, a.AI, limiter, now)
 	services.Submissions = submission.NewService(a.DB, files, a.Events, now)
 	services.Assignments = assignment.NewService(a.DB, files, services.Submissions, a.Events)
+	services.Insights = insights.NewService(a.DB, files, services.Submissions)
 	services.Marking = marking.NewService(a.AI, a.AIQuota)
 	services.Pronunciation = pronunciation.NewService(a.DB, a.AI, limiter, a.AIQuota)
 	services.Synthesis = synthesis.NewService(a.DB, a.AI, config.AI, files, a.AIQuota)

@@ -93,14 +93,20 @@ func (s *Service) ListStudents(ctx context.Context, teacher *model.User, classID
 	if _, err := LoadOwned(db, teacher, classID); err != nil {
 		return contract.Roster{}, err
 	}
-	var roster contract.Roster
+	students, err := ListRoster(db, classID)
+	return contract.Roster{Items: students}, err
+}
+
+// ListRoster returns the members of a class by name.
+func ListRoster(db *gorm.DB, classID uuid.UUID) ([]contract.RosterStudent, error) {
+	var students []contract.RosterStudent
 	err := db.Table("memberships").
 		Select("users.id, users.display_name, users.level, memberships.joined_at").
 		Joins("JOIN users ON users.id = memberships.student_id").
 		Where("memberships.class_id = ?", classID).
 		Order("lower(users.display_name), users.id").
-		Find(&roster.Items).Error
-	return roster, err
+		Find(&students).Error
+	return students, err
 }
 
 func deleteMembership(db *gorm.DB, classID, studentID uuid.UUID) error {

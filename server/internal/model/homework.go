@@ -87,7 +87,18 @@ type Answer struct {
 	AudioFileID  *uuid.UUID
 	AutoScore    *int
 	Feedback     *contract.AnswerFeedback `gorm:"serializer:json"`
+	Findings     []Finding                `gorm:"serializer:json"`
 	State        contract.AnswerState
 	AttemptCount int
 	UpdatedAt    time.Time
+}
+
+// Finding is one thing that went wrong in an answer; class insights count them.
+type Finding struct {
+	Kind contract.FindingKind `json:"kind"`
+	// Expected is a word, an error category or a sound, as Kind says.
+	Expected string `json:"expected"`
+	// Heard is the sound that was said instead.
+	Heard string `json:"heard,omitempty"`
+	Word  string `json:"word,omitempty"`
 }

@@ -52,6 +52,7 @@ func buildAnswer(id uuid.UUID, content contract.ExerciseContent, input contract.
 	answer := model.Answer{
 		ID: id, SubmissionID: input.SubmissionID, ExerciseID: input.ExerciseID,
 		Response: response, AutoScore: exercise.Score(content, response), State: contract.AnswerStateScored,
+		Findings: exercise.ListMissedWords(content, response),
 	}
 	if answer.AutoScore == nil {
 		answer.State, answer.AudioFileID = contract.AnswerStatePending, model.ToNullable(input.AudioFileID)
@@ -88,7 +89,7 @@ func storeAnswer(tx *gorm.DB, record Record, answer model.Answer, isObjective bo
 		return *stored, nil
 	}
 	answer.ID = stored.ID
-	return answer, tx.Select("Response", "AudioFileID", "AutoScore", "State").Updates(&answer).Error
+	return answer, tx.Select("Response", "AudioFileID", "AutoScore", "Findings", "State").Updates(&answer).Error
 }
 
 func insertAnswer(tx *gorm.DB, answer *model.Answer) error {

@@ -86,7 +86,10 @@ func (s *Service) notifyPending(ctx context.Context, answerIDs []uuid.UUID) {
 // CompleteAnswer stores the feedback and score of a pending answer. It ignores any other answer,
 // so a task that is delivered twice scores once.
 func (s *Service) CompleteAnswer(ctx context.Context, answerID uuid.UUID, feedback contract.AnswerFeedback) error {
-	return s.finishAnswer(ctx, model.Answer{ID: answerID, State: contract.AnswerStateScored, AutoScore: &feedback.Overall, Feedback: &feedback})
+	return s.finishAnswer(ctx, model.Answer{
+		ID: answerID, State: contract.AnswerStateScored, AutoScore: &feedback.Overall,
+		Feedback: &feedback, Findings: exercise.ListFeedbackFindings(feedback),
+	})
 }
 
 // FailAnswer sets a pending answer to error. It ignores any other answer.
@@ -102,7 +105,7 @@ func (s *Service) finishAnswer(ctx context.Context, answer model.Answer) error {
 		if err != nil || record == nil {
 			return err
 		}
-		update := tx.Select("State", "AutoScore", "Feedback").Where("state = ?", contract.AnswerStatePending).Updates(&answer)
+		update := tx.Select("State", "AutoScore", "Feedback", "Findings").Where("state = ?", contract.AnswerStatePending).Updates(&answer)
 		if update.Error != nil || update.RowsAffected == 0 {
 			return update.Error
 		}

@@ -27,6 +27,7 @@ func (s *Service) PresentRecord(record Record) contract.Submission {
 		TotalScore:      record.TotalScore,
 		TeacherScore:    record.TeacherScore,
 		TeacherComment:  record.TeacherComment,
+		TeacherAudioID:  model.FromNullable(record.TeacherAudioID),
 		TeacherAudioURL: s.signer.SignPath(model.FromNullable(record.TeacherAudioID), contract.FileKindAudio),
 	}
 }

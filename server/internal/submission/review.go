@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"tongzhuo/server/internal/apperror"
+	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/database"
 	"tongzhuo/server/internal/events"
@@ -24,10 +25,7 @@ func (s *Service) ListSubmissions(ctx context.Context, teacher *model.User, assi
 	if err != nil {
 		return contract.StudentSubmissionList{}, err
 	}
-	var students []model.User
-	err = db.Select("id", "display_name").
-		Where("id IN (SELECT student_id FROM memberships WHERE class_id = ?)", assignment.ClassID).
-		Order("lower(display_name), id").Find(&students).Error
+	students, err := classroom.ListRoster(db, assignment.ClassID)
 	if err != nil {
 		return contract.StudentSubmissionList{}, fmt.Errorf("list students: %w", err)
 	}
@@ -40,7 +38,7 @@ func (s *Service) ListSubmissions(ctx context.Context, teacher *model.User, assi
 	for _, record := range records {
 		submissionByStudent[record.StudentID] = new(s.PresentRecord(record))
 	}
-	return contract.StudentSubmissionList{Items: database.MapRows(students, func(student model.User) contract.StudentSubmission {
+	return contract.StudentSubmissionList{Items: database.MapRows(students, func(student contract.RosterStudent) contract.StudentSubmission {
 		return contract.StudentSubmission{StudentID: student.ID, StudentName: student.DisplayName, Submission: submissionByStudent[student.ID]}
 	})}, nil
 }

@@ -2,23 +2,23 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useConfirm } from '@/components/ui/dialog';
-import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/row';
+import { useConfirm } from './dialog';
+import { IconButton } from './icon-button';
+import { Row } from './row';
 import { spacing } from '@/constants/theme';
 
-interface HistoryRowProps extends ComponentProps<typeof Row> {
+interface DeletableRowProps extends ComponentProps<typeof Row> {
   /** The confirmation's title and its statement of what is lost. */
   deletion: { title: string; message: string };
   onDelete: () => void;
 }
 
-export function HistoryRow({ deletion, onDelete, ...rowProps }: HistoryRowProps) {
-  const { t } = useTranslation(['assistant', 'common']);
+export function DeletableRow({ deletion, onDelete, ...rowProps }: DeletableRowProps) {
+  const { t } = useTranslation();
   const confirm = useConfirm();
 
   async function confirmDeletion() {
-    const confirmLabel = t('common:actions.delete');
+    const confirmLabel = t('actions.delete');
     if (await confirm({ ...deletion, confirmLabel, isDestructive: true })) onDelete();
   }
 
@@ -27,7 +27,7 @@ export function HistoryRow({ deletion, onDelete, ...rowProps }: HistoryRowProps)
       <Row {...rowProps} style={styles.row} />
       <IconButton
         icon="trash-outline"
-        label={t('history.deleteNamed', { name: rowProps.title })}
+        label={t('actions.deleteNamed', { name: rowProps.title })}
         onPress={() => void confirmDeletion()}
       />
     </View>
