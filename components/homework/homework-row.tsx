@@ -8,7 +8,6 @@ import { IllustrationTile } from '@/components/ui/illustration';
 import { Row } from '@/components/ui/row';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { useFormatters } from '@/hooks/use-formatters';
-import type { Schemas } from '@/services/api/client';
 import type { HomeworkEntry } from '@/services/sync/homework-entries';
 import { getDisplayScore } from '@/services/sync/submission-result';
 

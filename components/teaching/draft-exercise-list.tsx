@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SampleLabel } from '@/components/feedback/sample-label';
 import { ExerciseTypeSheet } from '@/components/library/exercise-type-sheet';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { useConfirm } from '@/components/ui/dialog';
@@ -77,7 +78,10 @@ export function DraftExerciseList({ detail, header }: DraftExerciseListProps) {
           <>
             {header}
             {source?.kind === 'ai' && (
-              <Notice tone="info" icon="sparkles" message={t('builder.aiNotice')} />
+              <>
+                <Notice tone="info" icon="sparkles" message={t('builder.aiNotice')} />
+                <SampleLabel />
+              </>
             )}
             <SectionLabel label={t('builder.exercises')} count={exercises.length} />
           </>

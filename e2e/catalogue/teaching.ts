@@ -53,6 +53,13 @@ async function openWordDraft(context: StateContext) {
   await context.openApp({ user, path: `/drafts/${assignment.id}` });
 }
 
+async function openBlankDraft(context: StateContext) {
+  await openNewAssignment(context, 'blank');
+  await context.page.getByLabel(context.t('teaching:builder.titleField')).fill('Review');
+  await pressButton(context, context.t('actions.continue'));
+  await context.page.getByText(context.t('teaching:builder.empty')).waitFor();
+}
+
 async function openDraftMenuEntry(context: StateContext, name: string) {
   await openWordDraft(context);
   await pressButton(context, context.t('teaching:assignment.menu'));
@@ -92,6 +99,12 @@ export const states: ScreenStates = {
     await openNewClass(context);
     await pressButton(context, context.t('teaching:joinCode.showQr'));
   },
+  async 'class-closed'({ openApp }) {
+    const user = await createUser('teacher');
+    const { id } = await createClass(user);
+    await getData(user.api.POST('/classes/{id}/close', { params: { path: { id } } }));
+    await openApp({ user, path: `/classes/${id}` });
+  },
   'new-from-words': (context) => openNewAssignment(context, 'words'),
   'new-from-ai': (context) => openNewAssignment(context, 'ai'),
   'new-by-hand': (context) => openNewAssignment(context, 'blank'),
@@ -110,10 +123,23 @@ export const states: ScreenStates = {
   'builder-copy': (context) => openDraftMenuEntry(context, context.t('teaching:copy.title')),
   'builder-word-books': (context) =>
     openDraftMenuEntry(context, context.t('teaching:wordBooks.title')),
+  async 'builder-ai'(context) {
+    const { page, t } = context;
+    await openNewAssignment(context, 'ai');
+    await page.getByLabel(t('authoring:ai.material')).fill('Ordering food');
+    await pressButton(context, t('authoring:ai.draft', { count: 6 }));
+    await page.getByText(t('teaching:builder.aiNotice')).waitFor();
+  },
+  async 'builder-ai-loading'(context) {
+    const { page, t } = context;
+    await stallRequests(page, /ai-drafts$/);
+    await openNewAssignment(context, 'ai');
+    await page.getByLabel(t('authoring:ai.material')).fill('Ordering food');
+    await pressButton(context, t('authoring:ai.draft', { count: 6 }));
+  },
+  'builder-empty': openBlankDraft,
   async 'builder-picker'(context) {
-    await openNewAssignment(context, 'blank');
-    await context.page.getByLabel(context.t('teaching:builder.titleField')).fill('Review');
-    await pressButton(context, context.t('actions.continue'));
+    await openWordDraft(context);
     await pressButton(context, context.t('teaching:builder.fromLibrary'));
   },
   library: async ({ openApp }) => openApp({ user: await getSeedUser('teacher'), path: '/library' }),

@@ -125,6 +125,6 @@ export const matchForm: ExerciseFormDefinition = {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  left: { flex: 2 },
-  right: { flex: 3 },
+  left: { flex: 4 },
+  right: { flex: 7 },
 });
