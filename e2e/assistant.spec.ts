@@ -4,6 +4,7 @@ import { createHomework, createUser, submitAnswers } from './support/api';
 import { failRequests, stallRequests } from './support/catalogue';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { allowMicrophone, recordFor } from './support/microphone';
 import { pickGalleryPhoto } from './support/photos';
 import { holdRepliesAfterFirstLine } from './support/streams';
 
@@ -157,4 +158,26 @@ test('a teacher reaches the assistant from Classes', async ({ page, openApp }) =
   await askQuestion(page, QUESTION);
 
   await expect(page.getByText('I have two friends.')).toBeVisible();
+});
+
+test('a voice turn shows its corrected syllable before the reply, and End lists it', async ({
+  page,
+  openApp,
+}) => {
+  await allowMicrophone(page);
+  await openApp({ user: await createUser('student'), path: '/assistant' });
+  await openSegment(page, 'Voice');
+  await page.getByRole('button', { name: 'Food and drink' }).click();
+  const releaseReplies = await holdRepliesAfterFirstLine(page);
+  const correction = getButton(page, '茶 fell like tone 4.');
+
+  await recordFor(page, 3, { start: 'Hold to talk', stop: 'Stop recording' });
+
+  await expect(correction).toBeVisible();
+  await releaseReplies();
+  await expect(page.getByText('Why do you like it?')).toBeVisible();
+  await getButton(page, 'End').click();
+  await expect(page.getByText('Sounds to work on')).toBeVisible();
+  await correction.click();
+  await expect(page.getByRole('heading', { name: 'Say it' })).toBeVisible();
 });

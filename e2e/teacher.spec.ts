@@ -1,15 +1,31 @@
 import type { Locator, Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { readSheet } from 'read-excel-file/node';
 
-import { createClass, createHomework, createUser, getData, type TestUser } from './support/api';
+import {
+  createClass,
+  createHomework,
+  createUser,
+  getData,
+  submitAnswers,
+  type Schemas,
+  type TestUser,
+} from './support/api';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { allowMicrophone, recordFor } from './support/microphone';
 
 const WORDS =
   '苹果 香蕉 西瓜 米饭 面条 饺子 咖啡 牛奶 茶 水 商店 银行 医院 学校 朋友 老师 喜欢 便宜 出租车 一点儿'.split(
     ' ',
   );
+const ORDER_OF_TIME: Schemas['ExerciseContent'] = {
+  type: 'order',
+  skill: 'write',
+  prompt: 'I am going tomorrow.',
+  answer: { orders: [['我', '明天', '去']] },
+};
 const WORD_LIST_DIRECTORY = join(__dirname, '../server/internal/wordlist/testdata');
 
 const getButton = (page: Page, name: string | RegExp) =>
@@ -142,5 +158,105 @@ test.describe('authoring', () => {
 
     await expect(page.getByText('Copied to 1 class')).toBeVisible();
     expect((await loadOnlyHomework(otherStudent)).assignment.title).toBe('At the restaurant');
+  });
+});
+
+test.describe('insight', () => {
+  async function createWrongAnswer(displayName = 'Amara') {
+    const homework = await createHomework([ORDER_OF_TIME]);
+    await getData(homework.student.api.PATCH('/me', { body: { displayName } }));
+    const { submission } = await submitAnswers(homework.student, homework.detail, [
+      { words: ['明天', '我', '去'] },
+    ]);
+    return { ...homework, submissionId: submission.id };
+  }
+
+  test('accepting another word order changes the student’s total', async ({
+    page,
+    openApp,
+    openSecondApp,
+  }) => {
+    const { teacher, student, assignmentId, submissionId } = await createWrongAnswer();
+    const studentPage = await openSecondApp({ user: student, path: `/results/${submissionId}` });
+    await expect(studentPage.getByLabel('Score: 0 out of 100')).toBeVisible();
+    await openApp({ user: teacher, path: `/assignments/${assignmentId}/submissions` });
+    await getButton(page, /By question/).click();
+    await getButton(page, /1 of 1 answered: 明天我去/).click();
+
+    await getButton(page, 'Change the right answer').click();
+    await getButton(page, 'Save and regrade').click();
+
+    await expect(page.getByText('Right answer: 我明天去 / 明天我去')).toBeVisible();
+    await expect(studentPage.getByLabel('Score: 100 out of 100')).toBeVisible();
+  });
+
+  test('the exported gradebook keeps Chinese and formula-like names as text', async ({
+    page,
+    openApp,
+  }) => {
+    const { teacher, classId } = await createWrongAnswer('=1+1');
+    const { joinCode = '' } = await getData(
+      teacher.api.GET('/classes/{id}', { params: { path: { id: classId } } }),
+    );
+    const classmate = await createUser('student', { displayName: '王小明' });
+    await getData(classmate.api.POST('/classes/join', { body: { code: joinCode } }));
+    await openApp({ user: teacher, path: `/classes/${classId}` });
+    await page.getByRole('tab', { name: 'Insights' }).click();
+
+    const download = page.waitForEvent('download');
+    await getButton(page, 'Export gradebook').click();
+
+    expect(await readSheet(await (await download).path())).toEqual([
+      ['Student', 'Mean', 'At the restaurant'],
+      ['=1+1', 0, 0],
+      ['王小明', null, null],
+    ]);
+  });
+
+  test('missed words become a new draft', async ({ page, openApp }) => {
+    const { teacher, student, classId, detail } = await createHomework([
+      {
+        type: 'choice',
+        skill: 'read',
+        prompt: '',
+        referenceText: '咖啡',
+        options: ['coffee', 'tea'],
+        answer: { optionIndex: 0 },
+      },
+    ]);
+    await submitAnswers(student, detail, [{ optionIndex: 1 }]);
+    await openApp({ user: teacher, path: `/classes/${classId}` });
+    await page.getByRole('tab', { name: 'Insights' }).click();
+
+    await getButton(page, 'Make homework from these').click();
+
+    await expect(page.getByRole('textbox').last()).toHaveValue(/咖啡/);
+  });
+
+  test('a review carries a saved comment and a voice comment', async ({ page, openApp }) => {
+    const { teacher, student, assignmentId, submissionId } = await createWrongAnswer();
+    await getData(teacher.api.POST('/saved-comments', { body: { text: 'Check the word order.' } }));
+    await allowMicrophone(page);
+    await openApp({ user: teacher, path: `/assignments/${assignmentId}/submissions` });
+    await getButton(page, /Amara/).click();
+
+    await getButton(page, 'Saved comments').click();
+    await getButton(page, 'Check the word order.').click();
+    await getButton(page, 'Record a voice comment').click();
+    await recordFor(page, 2);
+    await getButton(page, 'Done').click();
+    await getButton(page, /^Return/)
+      .last()
+      .click();
+
+    const params = { path: { id: submissionId } };
+    await expect
+      .poll(
+        async () => (await getData(student.api.GET('/submissions/{id}', { params }))).submission,
+      )
+      .toMatchObject({
+        teacherComment: 'Check the word order.',
+        teacherAudioUrl: expect.stringContaining('.wav'),
+      });
   });
 });

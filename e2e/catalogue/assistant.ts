@@ -1,10 +1,11 @@
-import { createUser, getData, getSeedUser, type TestUser } from '../support/api';
+import { createUser, getSeedUser, type TestUser } from '../support/api';
 import {
   failRequests,
   stallRequests,
   type ScreenStates,
   type StateContext,
 } from '../support/catalogue';
+import { allowMicrophone, recordFor } from '../support/microphone';
 import { pickGalleryPhoto } from '../support/photos';
 
 type Segment = 'chat' | 'translate' | 'photo' | 'voice';
@@ -38,6 +39,15 @@ async function openPath({ openApp }: StateContext, path: string, user?: TestUser
   await openApp({ user: user ?? (await getSeedUser('student')), path });
 }
 
+async function speakTurn(context: StateContext) {
+  const { page, t } = context;
+  await allowMicrophone(page);
+  await openSegment(context, 'voice');
+  await page.getByRole('button', { name: t('assistant:voice.topics.food') }).click();
+  await recordFor(page, 3, { start: t('audio:record.hold'), stop: t('audio:record.stop') });
+  await page.getByText('Why do you like it?').waitFor();
+}
+
 export const states: ScreenStates = {
   'chat-empty': (context) => openSegment(context, 'chat'),
   async 'chat-answer'(context) {
@@ -64,7 +74,7 @@ export const states: ScreenStates = {
   'translate-result': (context) => translateText(context, 'Where is the subway station?'),
   'translate-chinese': (context) => translateText(context, '牛肉面 28元\n饺子 22元'),
   'translate-history': (context) => openPath(context, '/translations'),
-  'photo-permission': (context) => openSegment(context, 'photo'),
+  'photo-camera-denied': (context) => openSegment(context, 'photo'),
   async 'photo-camera'(context) {
     await context.page.context().grantPermissions(['camera']);
     await openSegment(context, 'photo');
@@ -74,14 +84,15 @@ export const states: ScreenStates = {
   'photo-no-text': (context) => pickPhoto(context, 'blank'),
   'voice-microphone-denied': (context) => openSegment(context, 'voice'),
   async 'voice-topics'(context) {
-    await context.page.context().grantPermissions(['microphone']);
+    await allowMicrophone(context.page);
     await openSegment(context, 'voice');
   },
-  async 'voice-opening'(context) {
-    const user = await createUser('student');
-    const thread = await getData(user.api.POST('/voice-threads', { body: { topic: 'weekend' } }));
-    await context.page.context().grantPermissions(['microphone']);
-    await openPath(context, `/threads/voice/${thread.id}`, user);
+  'voice-turn': speakTurn,
+  async 'voice-summary'(context) {
+    await speakTurn(context);
+    await context.page
+      .getByRole('button', { name: context.t('assistant:voice.end'), exact: true })
+      .click();
   },
   teacher: async (context) => openPath(context, '/teacher-assistant', await getSeedUser('teacher')),
 };

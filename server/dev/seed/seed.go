@@ -23,6 +23,7 @@ var steps = []func(s *seeder){
 	seedSchool,
 	seedLessons,
 	seedAssistant,
+	seedSavedComments,
 	seedStreak,
 	seedWordBook,
 	seedOpenAnswers,

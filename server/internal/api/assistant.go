@@ -4,8 +4,10 @@ import (
 	"context"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime"
 
+	"tongzhuo/server/internal/apperror"
 	"tongzhuo/server/internal/assistant"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/database"
@@ -19,6 +21,30 @@ func (s *Server) sendChatMessage(c *gin.Context) error {
 	}
 	ctx, user := getCaller(c)
 	return s.streamTurn(c, func(send assistant.EventSink) error { return s.Assistant.SendChatMessage(ctx, user, request, send) })
+}
+
+// sendVoiceTurn serves POST /ai/voice.
+func (s *Server) sendVoiceTurn(c *gin.Context) (err error) {
+	var turn assistant.VoiceTurn
+	if turn.WAV, err = readFormFile(c, "file"); err != nil {
+		return err
+	}
+	if turn.ThreadID, err = readFormID(c, "threadId"); err != nil {
+		return err
+	}
+	if turn.MessageID, err = readFormID(c, "messageId"); err != nil {
+		return err
+	}
+	ctx, user := getCaller(c)
+	return s.streamTurn(c, func(send assistant.EventSink) error { return s.Assistant.SendVoiceTurn(ctx, user, turn, send) })
+}
+
+func readFormID(c *gin.Context, field string) (uuid.UUID, error) {
+	id, err := uuid.Parse(c.PostForm(field))
+	if err != nil || id == uuid.Nil {
+		return uuid.Nil, apperror.NewInvalidField(field, apperror.FieldInvalid, "must be a UUID")
+	}
+	return id, nil
 }
 
 // streamTurn writes the events of runTurn as lines of JSON. An error before the first event is an

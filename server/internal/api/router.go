@@ -58,6 +58,7 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 func (s *Server) registerRawRoutes(routes gin.IRoutes) {
 	routes.GET("/events", s.streamEvents)
 	routes.POST("/ai/chat", s.handleRaw(s.sendChatMessage))
+	routes.POST("/ai/voice", s.handleRaw(s.sendVoiceTurn))
 	routes.PUT("/files/:id", s.handleRaw(s.uploadFile))
 	routes.POST("/ai/speech", s.handleRaw(s.scoreSpeech))
 	routes.POST("/word-lists/file", s.handleRaw(s.parseWordListFile))

@@ -4,6 +4,7 @@ import (
 	"github.com/google/uuid"
 
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/test/recordings"
 	"tongzhuo/server/test/testapp"
 )
 
@@ -24,6 +25,11 @@ func init() {
 	addRouteCases(map[string]routeCase{
 		"POST /ai/chat":       {anyRole, true, func(f fixture) (string, any) { return "/ai/chat", createChatThread(f) }},
 		"POST /voice-threads": {anyRole, false, useRequest("/voice-threads", contract.VoiceStart{Topic: contract.VoiceTopicFood})},
+		"POST /ai/voice": {anyRole, true, func(f fixture) (string, any) {
+			thread := testapp.Call[contract.ChatThread](f.Student, "POST", "/voice-threads", contract.VoiceStart{Topic: contract.VoiceTopicFood})
+			fields := map[string]string{"threadId": thread.ID.String(), "messageId": uuid.NewString()}
+			return "/ai/voice", testapp.Form{Fields: fields, File: recordings.Study}
+		}},
 		"GET /chat-threads": {anyRole, false, func(f fixture) (string, any) {
 			createChatThread(f)
 			return "/chat-threads?mode=chat", nil

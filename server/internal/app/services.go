@@ -51,7 +51,7 @@ func (a *App) buildServices(options Options) error {
 
 	services.Assistant = &assistant.Service{
 		DB: a.DB, Provider: a.AI, Quota: a.AIQuota, Files: files, Logger: options.Logger, Now: now,
-		Synthesis: services.Synthesis,
+		Pronunciation: services.Pronunciation, Synthesis: services.Synthesis,
 	}
 
 	if err := a.addAccountLifecycle(services, limiter, options); err != nil {

@@ -18,19 +18,21 @@ import (
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/database"
 	"tongzhuo/server/internal/model"
+	"tongzhuo/server/internal/pronunciation"
 	"tongzhuo/server/internal/storage"
 	"tongzhuo/server/internal/synthesis"
 )
 
 // Service runs the assistant.
 type Service struct {
-	DB        *gorm.DB
-	Provider  *ai.Client
-	Quota     *aiquota.Quota
-	Files     *storage.Store
-	Synthesis *synthesis.Service
-	Logger    *slog.Logger
-	Now       func() time.Time
+	DB            *gorm.DB
+	Provider      *ai.Client
+	Quota         *aiquota.Quota
+	Files         *storage.Store
+	Pronunciation *pronunciation.Service
+	Synthesis     *synthesis.Service
+	Logger        *slog.Logger
+	Now           func() time.Time
 }
 
 type chatThread struct {
