@@ -14,6 +14,10 @@ const LAYERS = [
 ];
 const TOOLING_DIRECTORIES = ['dev', 'test', 'e2e', 'scripts'];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const WHOLE_PACKAGE_IMPORTS = ['date-fns', 'date-fns/locale', '@expo/vector-icons'].map((name) => ({
+  name,
+  message: 'Import a subpath: Metro would bundle the whole package.',
+}));
 const COLOR_PATTERN = '/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*)$/i';
 
 function restrictImports(upperDirectories) {
@@ -29,7 +33,12 @@ function restrictImports(upperDirectories) {
       message: `Imports run one way: ${LAYERS.map((layer) => layer.join(', ')).join(' > ')}.`,
     });
   }
-  return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] };
+  return {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { paths: WHOLE_PACKAGE_IMPORTS, patterns },
+    ],
+  };
 }
 
 module.exports = defineConfig([

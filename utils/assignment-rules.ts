@@ -1,4 +1,5 @@
-import { addDays, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
 
 export const MAX_ASSIGNMENT_EXERCISES = 100;
 export const MAX_TITLE_LENGTH = 120;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DirectionView } from '@/components/ui/direction-view';
 import { IconButton } from '@/components/ui/icon-button';
+import { QrCode } from '@/components/ui/qr-code';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
@@ -100,7 +100,7 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
           aria-label={t('joinCode.qrLabel')}
           style={[styles.qr, { backgroundColor: colors.paper, borderColor: colors.outline }]}
         >
-          <QRCode value={link} size={QR_SIZE} color={colors.ink} backgroundColor={colors.paper} />
+          <QrCode value={link} size={QR_SIZE} />
         </View>
         <Text variant="display" align="center" style={styles.largeCode}>
           {code}
