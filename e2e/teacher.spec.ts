@@ -178,7 +178,7 @@ test.describe('insight', () => {
   }) => {
     const { teacher, student, assignmentId, submissionId } = await createWrongAnswer();
     const studentPage = await openSecondApp({ user: student, path: `/results/${submissionId}` });
-    await expect(studentPage.getByLabel('Score: 0 out of 100')).toBeVisible();
+    await expect(studentPage.getByRole('img', { name: 'Score: 0 out of 100' })).toBeVisible();
     await openApp({ user: teacher, path: `/assignments/${assignmentId}/submissions` });
     await getButton(page, /By question/).click();
     await getButton(page, /1 of 1 answered: 明天我去/).click();
@@ -187,7 +187,7 @@ test.describe('insight', () => {
     await getButton(page, 'Save and regrade').click();
 
     await expect(page.getByText('Right answer: 我明天去 / 明天我去')).toBeVisible();
-    await expect(studentPage.getByLabel('Score: 100 out of 100')).toBeVisible();
+    await expect(studentPage.getByRole('img', { name: 'Score: 100 out of 100' })).toBeVisible();
   });
 
   test('the exported gradebook keeps Chinese and formula-like names as text', async ({

@@ -17,7 +17,6 @@ import (
 const (
 	// streamChunkInterval is slow enough to watch an answer being written.
 	streamChunkInterval = 20 * time.Millisecond
-	sampleTranscript    = "我喜欢学习中文。"
 )
 
 // Request carries the prompt name, the learner's level and the English name of the interface language.
@@ -55,9 +54,7 @@ type Provider struct {
 func New() *Provider {
 	provider := &Provider{ServeMux: http.NewServeMux()}
 	provider.HandleFunc(providerprotocol.ChatRoute, provider.handleChat)
-	provider.HandleFunc(providerprotocol.TranscriptionRoute, func(writer http.ResponseWriter, _ *http.Request) {
-		providerprotocol.WriteTranscript(writer, sampleTranscript)
-	})
+	provider.HandleFunc(providerprotocol.TranscriptionRoute, handleTranscription)
 	provider.HandleFunc("PUT /outages/{text}", func(_ http.ResponseWriter, request *http.Request) {
 		provider.outages.Store(request.PathValue("text"), true)
 	})
