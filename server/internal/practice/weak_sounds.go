@@ -10,6 +10,8 @@ import (
 	"gorm.io/gorm"
 
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/pronunciation"
+	"tongzhuo/server/internal/speech"
 )
 
 // A sound is weak when, in the last recentSyllableCount syllables, it was a problem at least
@@ -21,29 +23,21 @@ const (
 	maxWeakSoundCount   = 3
 )
 
-// problemThreshold is the lowest syllable score that is not a problem.
-const problemThreshold = 60
-
-type scoredSyllable struct {
-	Tone, ToneScore, InitialScore, FinalScore int
-	Initial, Final                            string
-}
-
 // findWeakSounds returns the student's weak sounds, weakest first.
 func findWeakSounds(db *gorm.DB, studentID uuid.UUID) ([]contract.PracticeSound, error) {
-	var syllables []scoredSyllable
+	var syllables []pronunciation.ScoredSyllable
 	if err := db.Where("user_id = ?", studentID).Order("created_at DESC").Limit(recentSyllableCount).Find(&syllables).Error; err != nil {
 		return nil, fmt.Errorf("load scored syllables: %w", err)
 	}
 	return rankWeakSounds(syllables), nil
 }
 
-func rankWeakSounds(syllables []scoredSyllable) []contract.PracticeSound {
+func rankWeakSounds(syllables []pronunciation.ScoredSyllable) []contract.PracticeSound {
 	syllableCounts, problemCounts := map[contract.PracticeSound]int{}, map[contract.PracticeSound]int{}
 	countSound := func(kind contract.PracticeSoundKind, value string, score int) {
 		sound := contract.PracticeSound{Kind: kind, Value: value}
 		syllableCounts[sound]++
-		if value != "" && score < problemThreshold {
+		if value != "" && score < speech.ProblemThreshold {
 			problemCounts[sound]++
 		}
 	}

@@ -7,14 +7,15 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/pronunciation"
 )
 
 // repeatSyllable returns count attempts at chá with the given tone and initial scores.
-func repeatSyllable(count, toneScore, initialScore int) []scoredSyllable {
-	syllable := scoredSyllable{
+func repeatSyllable(count, toneScore, initialScore int) []pronunciation.ScoredSyllable {
+	syllable := pronunciation.ScoredSyllable{
 		Tone: 2, ToneScore: toneScore, Initial: "ch", InitialScore: initialScore, Final: "a", FinalScore: 90,
 	}
-	return slices.Repeat([]scoredSyllable{syllable}, count)
+	return slices.Repeat([]pronunciation.ScoredSyllable{syllable}, count)
 }
 
 func TestWeakSoundsAreRankedByProblemRate(t *testing.T) {
