@@ -1,12 +1,13 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 
+import { useAiMutation } from './use-ai-mutation';
+import { fetchAnnotations } from './use-draft-annotations';
+
 import { useDevice } from '@/contexts/device-context';
-import { api, createFetch, unwrap, type Schemas } from '@/services/api/client';
+import { api, unwrap, type Schemas } from '@/services/api/client';
 import { ApiError } from '@/services/api/errors';
 import { buildUploadOptions, uploadFile } from '@/services/api/upload-file';
 import type { FileStore } from '@/services/device/types';
-
-const SYNTHESIS_TIMEOUT_MS = 90_000;
 
 export interface SpeechTarget {
   mode: Schemas['SpeakingMode'];
@@ -62,8 +63,19 @@ export function useSpokenTurn({ keepsAudio }: { keepsAudio: boolean }) {
 }
 
 export function useSynthesizeSpeech() {
-  const fetch = createFetch({ timeoutMs: SYNTHESIS_TIMEOUT_MS });
-  return useMutation({
-    mutationFn: (text: string) => unwrap(api.POST('/ai/synthesis', { body: { text }, fetch })),
+  return useAiMutation((text: string, options) =>
+    unwrap(api.POST('/ai/synthesis', { body: { text }, ...options })),
+  );
+}
+
+/** Returns `knownWords`, or else the words of `text` once the server has annotated it. */
+export function useAnnotatedWords(text: string, knownWords?: Schemas['AnnotatedWord'][]) {
+  const { data } = useQuery({
+    queryKey: ['annotations', text],
+    queryFn: ({ signal }) => fetchAnnotations({ texts: [text] }, signal),
+    enabled: knownWords === undefined,
+    staleTime: Infinity,
+    meta: { persist: false },
   });
+  return knownWords ?? data?.[text];
 }

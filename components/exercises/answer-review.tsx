@@ -47,9 +47,12 @@ export function AnswerReview({ index, exercise, answer = MISSING_ANSWER, audienc
   const Review = EXERCISE_TYPES[exercise.type]?.Review;
   const { skipped } = answer.response;
   const hasReview = !skipped || isObjectiveType(exercise.type);
-  // A speech result shows the reference text itself, with its marks.
-  const isTextMarked = answer.feedback?.speech?.text === exercise.referenceText;
-  const promptExercise = isTextMarked ? { ...exercise, referenceText: undefined } : exercise;
+  // A speech result shows the text that was read aloud, and offers its model audio, by itself.
+  const isTextMarked =
+    exercise.type === 'speaking' && exercise.speakingMode !== 'free' && !!answer.feedback?.speech;
+  const promptExercise = isTextMarked
+    ? { ...exercise, referenceText: undefined, promptAudioUrl: undefined }
+    : exercise;
 
   return (
     <Card>

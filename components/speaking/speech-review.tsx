@@ -5,6 +5,7 @@ import { MarkedText } from './marked-text';
 import { describeProblem, SpeechTip } from './speech-tip';
 import { SyllableDetails } from './syllable-details';
 
+import { ListenButton } from '@/components/audio/listen-button';
 import { VoiceBubble } from '@/components/audio/voice-bubble';
 import type { AnswerReviewProps } from '@/components/exercises/types';
 import { Button } from '@/components/ui/button';
@@ -16,10 +17,17 @@ const MAX_TEACHER_FINDINGS = 3;
 
 /** A recorded answer: its syllable marks beside the recording, and the details on request. */
 export function SpeechReview({ exercise, answer, audience }: AnswerReviewProps) {
-  const { t } = useTranslation('speaking');
+  const { t } = useTranslation(['speaking', 'exercise']);
   const [showsDetails, setShowsDetails] = useState(false);
   const { speech: result, speechIssue } = answer.feedback ?? {};
-  const player = !!answer.audioUrl && <VoiceBubble uri={answer.audioUrl} hasSlowReplay />;
+  const player = !!answer.audioUrl && (
+    <>
+      <Text variant="captionStrong" color="textSecondary">
+        {t(`exercise:review.given.${audience}`)}
+      </Text>
+      <VoiceBubble uri={answer.audioUrl} hasSlowReplay />
+    </>
+  );
 
   if (!result) {
     return (
@@ -41,6 +49,9 @@ export function SpeechReview({ exercise, answer, audience }: AnswerReviewProps) 
       />
       {player}
       {isStudent && problems[0] && <SpeechTip problem={problems[0]} />}
+      {isStudent && result.text === exercise.referenceText && (
+        <ListenButton label={t('model')} url={exercise.promptAudioUrl} text={result.text} />
+      )}
       {!isStudent &&
         problems.slice(0, MAX_TEACHER_FINDINGS).map((problem, index) => (
           <Text key={index} color="textSecondary">

@@ -28,7 +28,7 @@ export const DIALOGUE: Schemas['ExerciseContent'] = {
   },
 };
 
-export const TRUE_FALSE: Schemas['ExerciseContent'] = {
+export const LISTENING: Schemas['ExerciseContent'] = {
   type: 'truefalse',
   skill: 'listen',
   prompt: 'The speaker wants tea.',

@@ -8,16 +8,18 @@ import { SpeechFeedback } from '@/components/speaking/speech-feedback';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
+import { useAnnotatedWords } from '@/hooks/use-speech';
 import { useSpeechAttempt } from '@/hooks/use-speech-attempt';
 import type { ScreenProps } from '@/navigation/types';
 import { countSyllables, inferSpeakingMode, MAX_SPEAKING_SYLLABLES } from '@/utils/speaking-text';
 
 export function SayItScreen({ route, navigation }: ScreenProps<'SayIt'>) {
-  const { text, words } = route.params;
+  const { text, words: givenWords } = route.params;
+  const words = useAnnotatedWords(text, givenWords);
   const { t } = useTranslation(['speaking', 'common']);
   const [audioUri, setAudioUri] = useState<string>();
   // A word on its own has no context from which the server could choose among its readings.
-  const readings = words?.length === 1 ? { ...words[0]?.pinyin } : undefined;
+  const readings = givenWords?.length === 1 ? { ...givenWords[0]?.pinyin } : undefined;
   const attempt = useSpeechAttempt({
     audioUri,
     onRecorded: setAudioUri,
