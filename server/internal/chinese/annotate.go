@@ -63,9 +63,10 @@ func ResolveSpokenTones(text string, numberedPinyin []string) ([]Syllable, error
 func (l *lexicon) annotate(text string, overrides map[int]Syllable) []Word {
 	tokens := l.tokenize(text)
 	for index := range tokens {
-		if tokens[index].kind == tokenHan {
+		switch tokens[index].kind {
+		case tokenHan:
 			l.readWord(tokens, index)
-		} else if tokens[index].kind == tokenNumber {
+		case tokenNumber:
 			readNumber(tokens, index)
 		}
 	}

@@ -47,8 +47,8 @@ func TestAnnotateReadsReferenceCases(t *testing.T) {
 	}
 }
 
-func TestAnnotateReadsTuningCases(t *testing.T) {
-	for _, row := range readCases(t, "testdata/tuning-cases.tsv") {
+func TestAnnotateReadsLearnerCases(t *testing.T) {
+	for _, row := range readCases(t, "testdata/learner-cases.tsv") {
 		assert.Equal(t, row[1], readSpan(row[0]), row[0])
 	}
 }

@@ -92,7 +92,7 @@ func (p phrase) isYiOrdinal(index int) bool {
 	yi, previous, next := p[index], p.get(index-1), p.get(index+1)
 	isWordStart := yi.offset == 0
 	switch {
-	case previous.character == '第' || !isWordStart && (yi.endsWord() || previous.isOneOf("统唯惟单专之期周")):
+	case previous.character == '第' && !next.isOneOf("百千万") || !isWordStart && (yi.endsWord() || previous.isOneOf("统唯惟单专之期周")):
 		return true
 	case next.isOneOf("百千万亿"):
 		return previous.character == '十'
