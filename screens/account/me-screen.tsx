@@ -7,6 +7,7 @@ import { ProfileHeader } from '@/components/account/profile-header';
 import { StudentProgress } from '@/components/account/student-progress';
 import { Badge } from '@/components/ui/badge';
 import { Screen } from '@/components/ui/screen';
+import { WordLinks } from '@/components/words/word-links';
 import { useProfile } from '@/contexts/session-context';
 
 export function MeScreen() {
@@ -24,6 +25,7 @@ export function MeScreen() {
     >
       <ProfileHeader />
       {role === 'student' && <StudentProgress />}
+      <WordLinks />
       <DeviceSettings />
       <AccountSettings />
     </Screen>

@@ -72,14 +72,15 @@ func (l *lexicon) annotate(text string, overrides map[int]Syllable) []Word {
 	}
 	// The first pass lets 一 and 不 see a given neighbour; the second restores given tones that were changed.
 	applyOverrides(tokens, overrides)
-	for _, phrase := range splitPhrases(tokens) {
+	phrases := splitPhrases(tokens)
+	for _, phrase := range phrases {
 		phrase.applyDisplayedChanges()
 	}
-	displayed := applyOverrides(tokens, overrides)
-	for _, phrase := range splitPhrases(tokens) {
+	replacedTones := applyOverrides(tokens, overrides)
+	for _, phrase := range phrases {
 		l.applySpokenChanges(phrase)
 	}
-	for syllable, tone := range displayed {
+	for syllable, tone := range replacedTones {
 		syllable.SpokenTones |= newToneSet(tone)
 	}
 	return joinTokens(tokens)
@@ -137,11 +138,15 @@ func applyOverrides(tokens []token, overrides map[int]Syllable) map[*Syllable]in
 
 // joinTokens converts tokens to words. It joins the suffix 儿 to its word, and the parts of a numeral such as 五十六.
 func joinTokens(tokens []token) []Word {
+	// The bound keeps a long run of numerals linear in time, and breakable across lines.
+	const maxNumeralLength = 8
 	words := make([]Word, 0, len(tokens))
 	for index, token := range tokens {
 		previous := getToken(tokens, index-1)
 		isSuffix := isErhua(token.Syllables) && !isErhua(previous.Syllables)
-		if previous.kind == tokenHan && previous.Syllables != nil && (isSuffix || isNumeral(previous.key) && isNumeral(token.key)) {
+		continuesNumeral := previous.kind == tokenHan && isNumeral(previous.key) && isNumeral(token.key) &&
+			len(words[len(words)-1].Syllables) < maxNumeralLength
+		if previous.kind == tokenHan && previous.Syllables != nil && (isSuffix || continuesNumeral) {
 			last := &words[len(words)-1]
 			last.Text += token.Text
 			last.Syllables = append(last.Syllables, token.Syllables...)

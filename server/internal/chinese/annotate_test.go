@@ -96,6 +96,11 @@ func TestAnnotateJoinsErhuaToItsWord(t *testing.T) {
 	assert.Equal(t, []string{"拿", "碗儿", "吧"}, listTexts(chinese.Annotate("拿碗儿吧")))
 }
 
+func TestAnnotateJoinsNumeralsIntoWordsOfBoundedLength(t *testing.T) {
+	assert.Equal(t, []string{"五十六"}, listTexts(chinese.Annotate("五十六")))
+	assert.Len(t, chinese.Annotate(strings.Repeat("九", 80)), 10)
+}
+
 func TestAnnotateWithReadingsReplacesOneCharacter(t *testing.T) {
 	words := chinese.AnnotateWithReadings("𧒽银行", map[int]string{2: "xíng"})
 
