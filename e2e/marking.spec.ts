@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { createHomework, getData, publishAssignment, submitAnswers } from './support/api';
+import {
+  createHomework,
+  createUser,
+  getData,
+  publishAssignment,
+  submitAnswers,
+} from './support/api';
 import { expect, test } from './support/fixtures';
 import {
   COMPOSITION,
@@ -139,4 +145,28 @@ test('published homework appears without a refresh', async ({ openApp }) => {
   await publishAssignment(teacher, { classId, exercises: [COMPOSITION], title: 'My weekend' });
 
   await expect(page.getByText('My weekend')).toBeVisible();
+});
+
+test('the teacher writes a dialogue exercise', async ({ openApp }) => {
+  const teacher = await createUser('teacher');
+  const page = await openApp({ user: teacher });
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await page.getByRole('button', { name: 'New exercise' }).first().click();
+  await page.getByText('Dialogue', { exact: true }).last().click();
+
+  await page.getByLabel('Situation').fill('A tea house');
+  await page.getByLabel('The student plays').fill('A guest');
+  await page.getByLabel('The AI plays').fill('The waiter');
+  await page.getByLabel('The student’s goal').fill('Order tea');
+  await page.getByLabel('The AI’s first line, in Chinese').fill('您喝什么？');
+  await pressButton(page, 'Save');
+
+  const getSavedSetup = async () =>
+    (await getData(teacher.api.GET('/exercises'))).items[0]?.dialogue;
+  await expect.poll(getSavedSetup).toEqual({
+    studentRole: 'A guest',
+    partnerRole: 'The waiter',
+    goal: 'Order tea',
+    openingLine: '您喝什么？',
+  });
 });
