@@ -220,3 +220,14 @@ func TestOverviewOmitsAFinishedSet(t *testing.T) {
 
 	assert.Nil(t, f.getOverview().UnfinishedSet)
 }
+
+func TestFinishedSetGoesIntoHistoryAndStreak(t *testing.T) {
+	f := startFixture(t)
+
+	f.student.Submit(f.startSet(tonesRequest).Submission.ID)
+
+	results := testapp.Call[contract.ResultPage](f.student, "GET", "/me/results", nil).Items
+	require.Len(t, results, 1)
+	assert.Equal(t, "Tone listening", results[0].Title)
+	assert.Equal(t, 1, testapp.Call[contract.StudyProgress](f.student, "GET", "/me/progress", nil).StreakDays)
+}

@@ -69,7 +69,7 @@
   type: order
   items:
     - id: 2-write-order-a
-      words: [那个, 孩子, 跑, 得, 非常, 快。]
+      words: [那个, 孩子, 跑得, 非常, 快。]
     - id: 2-write-order-b
       words: [这件, 衣服, 的, 颜色, 真, 漂亮。]
     - id: 2-write-order-c
