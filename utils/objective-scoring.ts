@@ -59,10 +59,11 @@ export function shuffleChips(exercise: Exercise & { id: string; options?: string
   return pickWords(shuffleIndexes(words.length, exercise.id, isSolved));
 }
 
-/** Returns the right-hand tiles of a matching exercise, with at least one out of its row. */
+/** Returns the right-hand tiles of a matching exercise, with at most one beside its own pair. */
 export function shuffleRightTiles(exercise: Exercise & { id: string }): string[] {
   const texts = (exercise.pairs ?? []).map((pair) => pair.right);
-  const isSolved = (indexes: number[]) =>
+  const isTooOrderly = (indexes: number[]) =>
+    indexes.filter((index, row) => index === row).length > 1 ||
     indexes.every((index, row) => texts[index] === texts[row]);
-  return shuffleIndexes(texts.length, exercise.id, isSolved).map((index) => texts[index] ?? '');
+  return shuffleIndexes(texts.length, exercise.id, isTooOrderly).map((index) => texts[index] ?? '');
 }

@@ -24,18 +24,18 @@ const MAX_SHUFFLE_COUNT = 200;
 
 /**
  * Returns the indexes 0 to `count` - 1 in an order that is fixed by `seed` and for which
- * `isSolved` is false. If every order is solved, any of them is returned.
+ * `isRejected` is false. If every order is rejected, any of them is returned.
  */
 export function shuffleIndexes(
   count: number,
   seed: string,
-  isSolved: (indexes: number[]) => boolean,
+  isRejected: (indexes: number[]) => boolean,
 ): number[] {
   const random = createRandom(seed);
   let indexes = Array.from({ length: count }, (_, index) => index);
   for (let shuffleCount = 0; shuffleCount < MAX_SHUFFLE_COUNT; shuffleCount++) {
     indexes = shuffleItems(indexes, random);
-    if (!isSolved(indexes)) break;
+    if (!isRejected(indexes)) break;
   }
   return indexes;
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -16,7 +17,9 @@ export function CopyableText({ text }: { text: string }) {
 
   return (
     <Card tone="panel">
-      <Text selectable>{text}</Text>
+      <Text selectable style={styles.text}>
+        {text}
+      </Text>
       <Button
         label={t('refused.copy')}
         icon="copy-outline"
@@ -27,3 +30,5 @@ export function CopyableText({ text }: { text: string }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ text: { fontSize: 18, lineHeight: 28 } });

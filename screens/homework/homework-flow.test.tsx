@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeApi } from '@/dev/fake-api/fake-api';
 import { buildAssignment, SAMPLE_EXERCISES } from '@/dev/fake-api/sample-homework';
 import type { Schemas } from '@/services/api/client';
+import { createFakeDevice } from '@/test/fake-device';
 import { renderApp } from '@/test/render-app';
 import { chooseAndCheck, pressButton } from '@/test/runner-actions';
 
@@ -55,6 +56,20 @@ describe('joining a class', () => {
 
     expect(await screen.findByText(/No class has this code/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Class code')).toHaveDisplayValue('AAAAAA');
+  });
+
+  it('joins the class of a scanned QR code', async () => {
+    const device = createFakeDevice();
+    await renderApp({ device, fetch: createFakeApi({ isMember: false }).fetch, path: 'join' });
+    await pressButton('Scan QR code');
+    await screen.findByText(/Point the camera/);
+    await fireEventAsync(
+      screen.UNSAFE_getByType(device.CameraView),
+      'qrCode',
+      'tongzhuo://join/K7M2QX',
+    );
+
+    expect(await screen.findByText('At the restaurant')).toBeOnTheScreen();
   });
 
   it('fills the code in from a link', async () => {

@@ -99,7 +99,8 @@ function JoinClassForm({ route, navigation }: ScreenProps<'JoinClass'>) {
           onPress={() => clipboard.getText().then(changeText, showErrorToast)}
         />
         <Button
-          label={t('join.scan')}
+          label={t('join.scanShort')}
+          accessibilityLabel={t('join.scan')}
           icon="qr-code-outline"
           variant="secondary"
           size="small"

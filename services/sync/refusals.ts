@@ -9,6 +9,6 @@ export function translateRefusal({ error }: Refusal): string {
 }
 
 export function showRefusalToast(refusal: Refusal): void {
-  const title = i18n.t('refused.notSent', { ns: 'homework', title: refusal.title });
-  showToast(`${title}\n${translateRefusal(refusal)}`, 'danger');
+  const reason = translateRefusal(refusal);
+  showToast(i18n.t('refused.toast', { ns: 'homework', reason }), 'danger');
 }
