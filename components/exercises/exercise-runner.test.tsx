@@ -39,7 +39,9 @@ it('reports the local score of a checked answer', async () => {
   await renderRunner({ mode: 'review', exercises: [truefalse], onAnswer });
   await chooseAndCheck('False');
 
-  expect(onAnswer).toHaveBeenCalledWith(truefalse, { response: { value: false } }, 100);
+  await waitFor(() =>
+    expect(onAnswer).toHaveBeenCalledWith(truefalse, { response: { value: false } }, 100),
+  );
 });
 
 it('stays on an answer that could not be saved', async () => {

@@ -23,6 +23,10 @@ interface ExerciseStepProps {
   onNext(): void | Promise<void>;
 }
 
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 /** One exercise from first sight to Next. Give it a `key` per exercise. */
 export function ExerciseStep(props: ExerciseStepProps) {
   const { exercise, mode, header, submissionId, nextLabel, onAnswer, onNext } = props;
@@ -58,7 +62,10 @@ export function ExerciseStep(props: ExerciseStepProps) {
     if (isCheckable && localScore !== null && !answer.response.skipped) {
       setScore(localScore);
       triggerHaptic(localScore === FULL_SCORE ? 'success' : 'warning');
-      checkedSave.current = saveAnswer(answer, localScore).catch(showErrorToast);
+      // Saving re-renders every screen that shows the queue, so the feedback is drawn first.
+      checkedSave.current = waitForPaint()
+        .then(() => saveAnswer(answer, localScore))
+        .catch(showErrorToast);
       return;
     }
     void runExclusively(async () => {
