@@ -39,3 +39,7 @@ it('does not cache a partial download', async () => {
   await expect(files.download('user-4', MEDIA_URL)).rejects.toThrow('connection lost');
   expect(await files.findDownload('user-4', MEDIA_URL)).toBeNull();
 });
+
+it('refuses to upload a file that the system has deleted', async () => {
+  await expect(files.getUploadPart('file:///cache/missing.wav')).rejects.toThrow('does not exist');
+});
