@@ -24,7 +24,11 @@ export function Dialog({ visible, title, message, actions, onClose, children }: 
   return (
     <ModalFrame label={title} onClose={onClose} style={styles.frame}>
       <Card style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>
