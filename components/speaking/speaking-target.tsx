@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ListenButton } from '@/components/audio/listen-button';
 import { AnnotatedText, type AnnotatedTextProps } from '@/components/chinese/annotated-text';
@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { spacing } from '@/constants/theme';
 import { inferSpeakingMode } from '@/utils/speaking-text';
 
+const PANEL_HEIGHT_RATIO = 0.2;
 const TEXT_SIZES = { char: 72, word: 48, sentence: 34, passage: 24 };
 
 interface SpeakingTargetProps extends Pick<
@@ -22,6 +23,7 @@ interface SpeakingTargetProps extends Pick<
 /** The text to say, with buttons to hear it first. */
 export function SpeakingTarget({ modelUrl, canListen = true, ...textProps }: SpeakingTargetProps) {
   const { t } = useTranslation(['audio', 'speaking']);
+  const minHeight = useWindowDimensions().height * PANEL_HEIGHT_RATIO;
   const { text } = textProps;
   const mode = inferSpeakingMode(text);
   const isPassage = mode === 'passage';
@@ -34,7 +36,7 @@ export function SpeakingTarget({ modelUrl, canListen = true, ...textProps }: Spe
   return (
     <>
       {isPassage && listenButtons}
-      <Card tone="panel" style={!isPassage && styles.roomy}>
+      <Card tone="panel" style={!isPassage && [styles.roomy, { minHeight }]}>
         <AnnotatedText
           {...textProps}
           size={TEXT_SIZES[mode]}
@@ -50,5 +52,5 @@ export function SpeakingTarget({ modelUrl, canListen = true, ...textProps }: Spe
 }
 
 const styles = StyleSheet.create({
-  roomy: { minHeight: 180, justifyContent: 'center', paddingVertical: spacing.xl },
+  roomy: { justifyContent: 'center', paddingVertical: spacing.xl },
 });
