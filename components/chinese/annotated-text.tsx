@@ -75,7 +75,8 @@ export function AnnotatedText({ words, ...props }: AnnotatedTextProps) {
   );
 }
 
-function WordRows({
+/** Memoized, so that typing an answer beside a long passage does not draw the passage again. */
+const WordRows = memo(function WordRows({
   text,
   words,
   size,
@@ -122,8 +123,6 @@ function WordRows({
     };
   }, [colors, color, size, variant, showsPinyin, marks, onPressCharacter, canLookUp, openWord]);
 
-  const batches = useMemo(() => splitIntoBatches(groupWords(words)), [words]);
-  const batchCount = useProgressiveCount(batches.length);
   const lookupWords = useMemo(
     () => (canLookUp ? listDistinctWords(words) : []),
     [canLookUp, words],
@@ -147,11 +146,23 @@ function WordRows({
       }}
       style={[styles.rows, { rowGap: size * 0.25 }, align === 'center' && styles.centered, style]}
     >
-      {batches.slice(0, batchCount).map((groups, index) => (
-        <GroupBatch key={index} groups={groups} appearance={appearance} />
-      ))}
+      <ProgressiveWords words={words} appearance={appearance} />
     </DirectionView>
   );
+});
+
+function ProgressiveWords({
+  words,
+  appearance,
+}: {
+  words: AnnotatedWord[];
+  appearance: WordAppearance;
+}) {
+  const batches = useMemo(() => splitIntoBatches(groupWords(words)), [words]);
+  const batchCount = useProgressiveCount(batches.length);
+  return batches
+    .slice(0, batchCount)
+    .map((groups, index) => <GroupBatch key={index} groups={groups} appearance={appearance} />);
 }
 
 const GroupBatch = memo(function GroupBatch(props: {
