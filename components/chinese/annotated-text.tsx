@@ -1,4 +1,4 @@
-import { Fragment, memo, useMemo } from 'react';
+import { Fragment, memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -160,9 +160,13 @@ function ProgressiveWords({
 }) {
   const batches = useMemo(() => splitIntoBatches(groupWords(words)), [words]);
   const batchCount = useProgressiveCount(batches.length);
+  // Toggling pinyin redraws every word; deferring that lets the toggle respond first.
+  const deferredAppearance = useDeferredValue(appearance);
   return batches
     .slice(0, batchCount)
-    .map((groups, index) => <GroupBatch key={index} groups={groups} appearance={appearance} />);
+    .map((groups, index) => (
+      <GroupBatch key={index} groups={groups} appearance={deferredAppearance} />
+    ));
 }
 
 const GroupBatch = memo(function GroupBatch(props: {

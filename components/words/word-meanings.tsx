@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SampleLabel } from '@/components/feedback/sample-label';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
@@ -38,6 +39,7 @@ export function WordMeanings({ text, query }: WordMeaningsProps) {
       {mainEntry && (
         <MainEntry text={text} entry={mainEntry} translated={getTranslated(mainEntry)} />
       )}
+      {translation.data && <SampleLabel />}
       {translation.isFetching && <Note text={t('sheet.translating')} />}
       {translation.isError && !translation.isFetching && <Note text={t('sheet.notTranslated')} />}
       {isPhrase && <Note text={t('sheet.parts')} />}
