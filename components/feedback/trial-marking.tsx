@@ -5,6 +5,7 @@ import type { AnswerResponse, AnswerReviewProps, Exercise } from '@/components/e
 import { Button } from '@/components/ui/button';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { Sheet } from '@/components/ui/sheet';
+import { WordLookupProvider } from '@/components/words/word-lookup-provider';
 import { useMarkAnswer } from '@/hooks/use-mark-answer';
 import { showErrorToast } from '@/services/toast';
 
@@ -30,14 +31,14 @@ export function TrialMarking({ exercise, response, Review }: TrialMarkingProps) 
       />
       <Sheet visible={result !== undefined} onClose={reset} title={t('feedback.previewTitle')}>
         {result && (
-          <>
+          <WordLookupProvider>
             <ScoreRing score={result.feedback.overall} />
             <Review
               exercise={exercise}
               answer={{ ...result, response, state: 'scored' }}
               audience="student"
             />
-          </>
+          </WordLookupProvider>
         )}
       </Sheet>
     </>
