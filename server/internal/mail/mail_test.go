@@ -32,7 +32,7 @@ func startSMTPServer(t *testing.T) (mail.Config, <-chan string) {
 }
 
 func serveSMTP(connection *textproto.Conn, received chan<- string) {
-	defer connection.Close()
+	defer func() { _ = connection.Close() }()
 	for reply := "220 ready"; connection.PrintfLine("%s", reply) == nil; {
 		command, err := connection.ReadLine()
 		if err != nil {
