@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { createUser, getData, type Schemas } from './support/api';
+import { createHomework, createUser, getData, submitAnswers, type Schemas } from './support/api';
 import { expect, test } from './support/fixtures';
 import { allowMicrophone, recordFor } from './support/microphone';
 import { COMPOSITION_TEXT } from './support/open-exercises';
 import { createPlacementAttempt, loadPlacementItems } from './support/placement';
-import { getResultSummary, pressButtons } from './support/runner';
+import {
+  answerOption,
+  CHOICE,
+  enterAirplaneMode,
+  getResultSummary,
+  leaveAirplaneMode,
+  pressButtons,
+} from './support/runner';
 
 type Content = Schemas['ExerciseContent'];
 
@@ -192,4 +199,25 @@ test('a speaking drill that is left can be continued', async ({ page, openApp })
 
   await expect(page.getByText('Read this aloud')).toBeVisible();
   await expect(page.getByText('1/5', { exact: true })).toBeVisible();
+});
+
+test('a homework mistake returns in the review, which works offline', async ({ page, openApp }) => {
+  const { student, detail } = await createHomework([CHOICE]);
+  await submitAnswers(student, detail, [{ optionIndex: 1 }]);
+  await openApp({ user: student, path: '/practice' });
+  await expect(page.getByText('1 card is due')).toBeVisible();
+  await enterAirplaneMode(page);
+
+  await pressButtons(page, 'Start review');
+  await answerOption(page, 'I want a cup of coffee', 'Finish');
+  await expect(page.getByText('1 of 1 right')).toBeVisible();
+  await pressButtons(page, 'Done');
+
+  await expect(page.getByText('Today’s review is done')).toBeVisible();
+  await leaveAirplaneMode(page);
+  await expect
+    .poll(
+      async () => (await getData(student.api.GET('/review-cards'))).items[0]?.schedule?.reviewCount,
+    )
+    .toBe(1);
 });

@@ -15,7 +15,7 @@ export function getKeyResponse({ answer, pairs }: Exercise): Response {
   };
 }
 
-/** Puts a response to an objective exercise on one line. */
+/** Puts a response to an objective exercise on one line. Of a wrong matching, only the wrong pairs. */
 export function describeResponse(
   t: TFunction<'assistant'>,
   exercise: Exercise,
@@ -25,9 +25,10 @@ export function describeResponse(
   if (value !== undefined) return t(value ? 'askWhy.true' : 'askWhy.false');
   if (optionIndex !== undefined) return exercise.options?.[optionIndex];
   if (!matches) return words?.join('');
-  return exercise.pairs
-    ?.map(
-      ({ left, leftPicture }, index) => `${left || leftPicture || index + 1} = ${matches[index]}`,
-    )
-    .join(', ');
+  const pairs = (exercise.pairs ?? []).map((pair, index) => ({
+    text: `${pair.left || t('askWhy.picture', { number: index + 1 })} = ${matches[index]}`,
+    isRight: pair.right === matches[index],
+  }));
+  const wrongPairs = pairs.filter(({ isRight }) => !isRight);
+  return (wrongPairs.length > 0 ? wrongPairs : pairs).map(({ text }) => text).join(', ');
 }

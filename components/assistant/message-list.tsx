@@ -20,10 +20,14 @@ interface MessageListProps {
 export function MessageList({ thread, renderMessage, pendingTurn }: MessageListProps) {
   const { query, messages } = thread;
   const list = useRef<FlashListRef<Message>>(null);
+  // The list follows its end until the user scrolls, and again from the next turn.
+  const isFollowing = useRef(true);
   const newestId = messages.at(-1)?.id;
+  const hasPendingTurn = !!pendingTurn;
   useEffect(() => {
+    isFollowing.current = true;
     if (newestId) list.current?.scrollToEnd({ animated: false });
-  }, [newestId]);
+  }, [newestId, hasPendingTurn]);
 
   if (query.isEnabled && !query.data) return <QueryFallback query={query} />;
   return (
@@ -37,8 +41,10 @@ export function MessageList({ thread, renderMessage, pendingTurn }: MessageListP
       onStartReached={() => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
       }}
+      onScrollBeginDrag={() => (isFollowing.current = false)}
       onContentSizeChange={() => {
-        if (pendingTurn) list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+        if (isFollowing.current)
+          list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
       }}
       header={query.hasNextPage && <SkeletonRows count={1} />}
       footer={pendingTurn}

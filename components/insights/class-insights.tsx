@@ -12,6 +12,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useClassInsights, useExportGradebook, useGradebook } from '@/hooks/use-insights';
+import { useNow } from '@/hooks/use-now';
 import type { Schemas } from '@/services/api/client';
 
 import { FindingList } from './finding-list';
@@ -55,12 +56,18 @@ export function ClassInsights({ classroom, header }: ClassSegmentProps) {
   const navigation = useNavigation();
   const insights = useClassInsights(classroom.id);
   const gradebook = useGradebook(classroom.id);
-  const [pagesBack, setPagesBack] = useState(0);
+  const [chosenStart, setChosenStart] = useState<number>();
+  const now = useNow();
   const columnCount = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 3 : 4;
 
   const assignments = gradebook.data?.assignments ?? [];
   const students = assignments.length > 0 ? (gradebook.data?.students ?? []) : [];
-  const start = Math.max(0, assignments.length - (pagesBack + 1) * columnCount);
+  // The gradebook opens at the latest assignments that are already due.
+  const dueCount = assignments.filter(({ dueAt }) => new Date(dueAt) <= now).length;
+  const start = Math.max(
+    0,
+    Math.min(chosenStart ?? dueCount - columnCount, assignments.length - columnCount),
+  );
   const range = { start, end: start + columnCount };
 
   return (
@@ -92,7 +99,7 @@ export function ClassInsights({ classroom, header }: ClassSegmentProps) {
               <GradebookHeader
                 assignments={assignments}
                 range={range}
-                onMove={(direction) => setPagesBack(pagesBack - direction)}
+                onMove={(direction) => setChosenStart(start + direction * columnCount)}
               />
             </>
           )}

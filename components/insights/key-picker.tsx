@@ -45,12 +45,12 @@ function OrderPicker({ value, onChange }: KeyPickerProps) {
 }
 
 function MatchPicker({ exercise, value, onChange }: KeyPickerProps) {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation('assistant');
   const chips = useSwappableChips(value.matches ?? [], (matches) => onChange({ matches }));
   return exercise.pairs?.map((pair, index) => (
     <View key={index} style={styles.pair}>
       <Text variant="rowTitle" style={styles.side}>
-        {pair.left || t('key.picture', { number: index + 1 })}
+        {pair.left || t('askWhy.picture', { number: index + 1 })}
       </Text>
       <View style={styles.side}>{chips[index]}</View>
     </View>

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './assistant';
 export * from './auth';
+export * from './cards';
 export * from './homework';
 export * from './insights';
 export * from './practice';

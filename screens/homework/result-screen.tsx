@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ResultActions } from '@/components/cards/result-actions';
 import { PinyinToggle } from '@/components/chinese/pinyin-toggle';
 import { ResultItems } from '@/components/result/result-items';
 import { RetryMarkingButton } from '@/components/result/retry-marking-button';
@@ -46,13 +47,20 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>) {
   }
 
   const { submission } = result;
-  const isFailed = submission?.state === 'failed';
+  function renderFooter() {
+    if (submission?.state === 'failed') return <RetryMarkingButton submission={submission} />;
+    return submission?.totalScore === undefined ? (
+      doneButton
+    ) : (
+      <ResultActions submissionId={submission.id} />
+    );
+  }
   return (
     <Screen
       title={result.title}
       scroll={false}
       headerEnd={<PinyinToggle />}
-      footer={isFailed ? <RetryMarkingButton submission={submission} /> : doneButton}
+      footer={renderFooter()}
     >
       <ResultItems result={result} />
     </Screen>

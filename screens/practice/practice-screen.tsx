@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { DailyReviewCard } from '@/components/cards/daily-review-card';
+import { ReviewRows } from '@/components/cards/review-rows';
 import { FindLevelCard } from '@/components/placement/find-level-card';
 import { PlacementRow } from '@/components/placement/placement-row';
 import { PracticeModes } from '@/components/practice/practice-modes';
@@ -32,6 +34,7 @@ export function PracticeScreen() {
       headerEnd={level && <Badge size="large" label={t('placement:level', { level })} />}
       onRefresh={() => Promise.all([overview.refetch(), placement.refetch()])}
     >
+      <DailyReviewCard />
       {level === undefined && <FindLevelCard />}
       {unfinishedSet && <UnfinishedSetRow set={unfinishedSet} />}
 
@@ -56,6 +59,7 @@ export function PracticeScreen() {
         showsChevron
         onPress={() => navigation.navigate('WordBook')}
       />
+      <ReviewRows />
     </Screen>
   );
 }

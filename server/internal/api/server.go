@@ -7,6 +7,7 @@ import (
 	"tongzhuo/server/internal/assignment"
 	"tongzhuo/server/internal/assistant"
 	"tongzhuo/server/internal/authoring"
+	"tongzhuo/server/internal/cards"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/events"
@@ -33,6 +34,7 @@ type Server struct {
 	Assignments   *assignment.Service
 	Assistant     *assistant.Service
 	Authoring     *authoring.Service
+	Cards         *cards.Service
 	Classes       *classroom.Service
 	Events        *events.Bus
 	Files         *storage.Store

@@ -9,6 +9,7 @@ import (
 	"tongzhuo/server/internal/assignment"
 	"tongzhuo/server/internal/assistant"
 	"tongzhuo/server/internal/authoring"
+	"tongzhuo/server/internal/cards"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/exercise"
@@ -45,6 +46,7 @@ func (a *App) buildServices(options Options) error {
 	services.Submissions = submission.NewService(a.DB, files, a.Events, now)
 	services.Assignments = assignment.NewService(a.DB, files, services.Submissions, a.Events)
 	services.Insights = insights.NewService(a.DB, files, services.Submissions)
+	services.Cards = cards.NewService(a.DB, files, now)
 	services.Marking = marking.NewService(a.AI, a.AIQuota)
 	services.Pronunciation = pronunciation.NewService(a.DB, a.AI, limiter, a.AIQuota)
 	services.Synthesis = synthesis.NewService(a.DB, a.AI, config.AI, files, a.AIQuota)

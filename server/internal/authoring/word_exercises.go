@@ -51,6 +51,11 @@ func BuildWordExercises(words []wordlist.Word, random *rand.Rand) []contract.Exe
 	return exercises
 }
 
+// BuildMeaningChoice returns an exercise that gives the word's meaning and offers similar words.
+func BuildMeaningChoice(word wordlist.Word, random *rand.Rand) contract.ExerciseContent {
+	return wordExerciseBuilder{random: random}.buildReading(word)
+}
+
 type wordExerciseBuilder struct {
 	words  []wordlist.Word
 	random *rand.Rand

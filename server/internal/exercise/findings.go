@@ -10,14 +10,11 @@ import (
 	"tongzhuo/server/internal/chinese"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/model"
+	"tongzhuo/server/internal/speech"
 )
 
-const (
-	// maxWordLength tells a word or set phrase from a sentence.
-	maxWordLength = 4
-	// problemThreshold is the speech score below which a sound counts as wrong.
-	problemThreshold = 60
-)
+// maxWordLength tells a word or set phrase from a sentence.
+const maxWordLength = 4
 
 // ListMissedWords returns the words that a wrong objective answer shows the student not to know.
 // An exercise about a whole sentence names no word.
@@ -83,12 +80,12 @@ func findWordAt(words []chinese.Word, syllable contract.SyllableResult) string {
 }
 
 func listSyllableFindings(syllable contract.SyllableResult, word string) []model.Finding {
-	if syllable.Skipped || min(syllable.ToneScore, syllable.InitialScore, syllable.FinalScore) >= problemThreshold {
+	if syllable.Skipped || min(syllable.ToneScore, syllable.InitialScore, syllable.FinalScore) >= speech.ProblemThreshold {
 		return nil
 	}
 	findings := findFirstWord(word)
 	addConfusion := func(kind contract.FindingKind, score int, expected, heard string) {
-		if score < problemThreshold && heard != expected && heard != "" && expected != "" {
+		if score < speech.ProblemThreshold && heard != expected && heard != "" && expected != "" {
 			findings = append(findings, model.Finding{Kind: kind, Expected: expected, Heard: heard, Word: word})
 		}
 	}

@@ -52,8 +52,9 @@ func (s *Service) GetProgress(ctx context.Context, student *model.User) (contrac
 		return contract.StudyProgress{}, fmt.Errorf("load time zone: %w", err)
 	}
 	var finishTimes []time.Time
-	err = s.db.WithContext(ctx).Model(&model.Submission{}).
-		Where("student_id = ? AND finished_at IS NOT NULL", student.ID).Pluck("finished_at", &finishTimes).Error
+	err = s.db.WithContext(ctx).Raw(`
+		SELECT finished_at FROM submissions WHERE student_id = ? AND finished_at IS NOT NULL
+		UNION ALL SELECT reviewed_at FROM review_times WHERE user_id = ?`, student.ID, student.ID).Find(&finishTimes).Error
 	if err != nil {
 		return contract.StudyProgress{}, fmt.Errorf("list finish times: %w", err)
 	}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSoundLabel } from '@/components/practice/use-sound-label';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/row';
+import { ScoreRing } from '@/components/ui/score-ring';
+import { Sparkline } from '@/components/ui/sparkline';
+import type { Schemas } from '@/services/api/client';
+
+function PractiseButton({ sounds }: { sounds: Schemas['PracticeSound'][] }) {
+  const { t } = useTranslation('cards');
+  const navigation = useNavigation();
+  const title = t('profile.drillTitle', { sounds: sounds.map(useSoundLabel()).join(' / ') });
+  return (
+    <Button
+      variant="secondary"
+      size="small"
+      label={t('profile.practise')}
+      aria-label={title}
+      onPress={() =>
+        navigation.navigate('StartPractice', {
+          mode: 'speaking',
+          speakingMode: 'word',
+          sounds,
+          title,
+        })
+      }
+    />
+  );
+}
+
+export function ConfusionRow({ confusion }: { confusion: Schemas['SoundConfusion'] }) {
+  const { t } = useTranslation('cards');
+  const getSoundLabel = useSoundLabel();
+  const { expected, heard, syllableCount } = confusion;
+  return (
+    <Row
+      title={t('profile.confusion', {
+        expected: getSoundLabel(expected),
+        heard: getSoundLabel(heard),
+      })}
+      subtitle={t('profile.syllableCount', { count: syllableCount })}
+      trailing={<PractiseButton sounds={[expected, heard]} />}
+    />
+  );
+}
+
+export function SoundRow({ item }: { item: Schemas['SoundAccuracy'] }) {
+  const { t } = useTranslation('cards');
+  const getSoundLabel = useSoundLabel();
+  const weeks = item.weeklyAccuracy;
+  return (
+    <Row
+      leading={<ScoreRing score={item.accuracy} size={44} />}
+      title={getSoundLabel(item.sound)}
+      subtitle={t('profile.syllableCount', { count: item.syllableCount })}
+      trailing={<PractiseButton sounds={[item.sound]} />}
+    >
+      {weeks.length > 1 && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('profile.weeks', { percentages: weeks.join(', ') })}
+          style={styles.trend}
+        >
+          <Sparkline scores={weeks} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  trend: { width: 140, marginStart: 50 },
+});
