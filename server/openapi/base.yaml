@@ -16,6 +16,14 @@ paths:
       responses:
         '204': { description: Done }
         default: { $ref: '#/components/responses/Failure' }
+  /ready:
+    get:
+      operationId: getReadiness
+      summary: Answers 204 while the database is reachable, and 503 otherwise
+      security: []
+      responses:
+        '204': { description: Done }
+        default: { $ref: '#/components/responses/Failure' }
   /info:
     get:
       operationId: getInfo

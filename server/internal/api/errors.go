@@ -14,10 +14,14 @@ import (
 	"tongzhuo/server/internal/ai"
 	"tongzhuo/server/internal/apperror"
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/database"
+	"tongzhuo/server/internal/storage"
 )
 
 // statusClientClosedRequest marks, in the log, a request whose client has gone.
 const statusClientClosedRequest = 499
+
+var errUnavailable = apperror.New(apperror.KindUnavailable, "unavailable", "the server cannot reach its database; try again shortly")
 
 var statusByKind = map[apperror.Kind]int{
 	apperror.KindInvalid:      http.StatusBadRequest,
@@ -56,6 +60,10 @@ func (s *Server) describeError(c *gin.Context, err error) (int, contract.Error) 
 		return http.StatusNotImplemented, contract.Error{Code: "ai_not_configured", Message: "this server has no provider for that AI capability"}
 	case ai.IsProviderFailure(err):
 		return http.StatusServiceUnavailable, contract.Error{Code: "ai_unavailable", Message: "the AI provider gave no valid reply"}
+	case database.IsDiskFull(err):
+		return s.describeError(c, storage.ErrFull)
+	case database.IsUnavailable(err):
+		return s.describeError(c, errUnavailable)
 	default:
 		return http.StatusInternalServerError, contract.Error{Code: "internal", Message: "the server could not complete the request"}
 	}

@@ -16,6 +16,8 @@ import (
 
 const (
 	maxJSONBodyBytes = 1 << 20
+	// maxPublicBodyBytes bounds what a sign-in holds in memory while it waits for bcrypt.
+	maxPublicBodyBytes = 16 << 10
 	// maxUploadBodyBytes is the largest recording plus room for the multipart framing.
 	maxUploadBodyBytes = 12<<20 + 64<<10
 )
@@ -51,6 +53,9 @@ func indexOperations() map[string]operation {
 					KeepValidatedValue:  true,
 					SkipSettingDefaults: true,
 				},
+			}
+			if entry.isPublic {
+				entry.maxBodyBytes = maxPublicBodyBytes
 			}
 			if isUpload {
 				entry.maxBodyBytes = maxUploadBodyBytes

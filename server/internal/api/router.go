@@ -24,12 +24,12 @@ type RouterOptions struct {
 func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 	gin.SetMode(gin.ReleaseMode)
 	router := gin.New()
-	// An upload stays in memory, within its body limit, and never reaches a temporary file.
+	// handleUpload bounds the memory of the forms being parsed.
 	router.MaxMultipartMemory = maxUploadBodyBytes
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(server.logRequest, gin.CustomRecoveryWithWriter(nil, server.recoverPanic))
+	router.Use(server.recordRequest, gin.CustomRecoveryWithWriter(nil, server.recoverPanic))
 	if len(options.CORSOrigins) > 0 {
 		corsConfig := cors.DefaultConfig()
 		corsConfig.AllowOrigins = options.CORSOrigins
@@ -58,10 +58,10 @@ func NewRouter(server *Server, options RouterOptions) (http.Handler, error) {
 func (s *Server) registerRawRoutes(routes gin.IRoutes) {
 	routes.GET("/events", s.streamEvents)
 	routes.POST("/ai/chat", s.handleRaw(s.sendChatMessage))
-	routes.POST("/ai/voice", s.handleRaw(s.sendVoiceTurn))
-	routes.PUT("/files/:id", s.handleRaw(s.uploadFile))
-	routes.POST("/ai/speech", s.handleRaw(s.scoreSpeech))
-	routes.POST("/word-lists/file", s.handleRaw(s.parseWordListFile))
+	routes.POST("/ai/voice", s.handleUpload(s.sendVoiceTurn))
+	routes.PUT("/files/:id", s.handleUpload(s.uploadFile))
+	routes.POST("/ai/speech", s.handleUpload(s.scoreSpeech))
+	routes.POST("/word-lists/file", s.handleUpload(s.parseWordListFile))
 	routes.GET(storage.MediaPrefix+"/:name", s.handleRaw(s.requireSignature),
 		static.Serve(storage.MediaPrefix, static.LocalFile(s.Files.Directory(), false)), s.handleRaw(reportMissingFile))
 }

@@ -33,6 +33,7 @@ func useExercise(pattern string, body any) func(fixture) (string, any) {
 func init() {
 	addRouteCases(map[string]routeCase{
 		"GET /health": {public, false, useRequest("/health", nil)},
+		"GET /ready":  {public, false, useRequest("/ready", nil)},
 		"GET /info":   {public, false, useRequest("/info", nil)},
 		"POST /auth/signup": {public, false, useRequest("/auth/signup", contract.SignUpRequest{
 			Email: "new@example.com", Password: testapp.Password, DisplayName: "New", Role: contract.RoleStudent, UILanguage: contract.LanguageEn,

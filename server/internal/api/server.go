@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"log/slog"
 
 	"tongzhuo/server/internal/account"
@@ -14,6 +15,7 @@ import (
 	"tongzhuo/server/internal/exercise"
 	"tongzhuo/server/internal/insights"
 	"tongzhuo/server/internal/marking"
+	"tongzhuo/server/internal/metrics"
 	"tongzhuo/server/internal/placement"
 	"tongzhuo/server/internal/practice"
 	"tongzhuo/server/internal/progress"
@@ -27,8 +29,10 @@ import (
 
 // Server implements the operations of openapi.yaml on the feature services.
 type Server struct {
-	Logger *slog.Logger
-	Info   contract.ServerInfo
+	Logger       *slog.Logger
+	Info         contract.ServerInfo
+	Metrics      *metrics.Metrics
+	PingDatabase func(ctx context.Context) error
 
 	Accounts      *account.Service
 	Assignments   *assignment.Service

@@ -26,15 +26,21 @@ const (
 // in progress finish and returns.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	chinese.Preload()
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.RunWorkers(ctx) })
+	group.Go(func() error { return serveHTTP(ctx, listener, a.Handler) })
+	return group.Wait()
+}
+
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
 	server := &http.Server{
-		Handler:           a.Handler,
+		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
 		WriteTimeout:      writeTimeout,
 		IdleTimeout:       idleTimeout,
 	}
 	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return a.RunWorkers(ctx) })
 	group.Go(func() error {
 		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return err

@@ -79,5 +79,5 @@ func (a *App) buildServices(options Options) error {
 	a.workers = append(a.workers, services.Practice.RunPreparation)
 
 	a.Services = services
-	return nil
+	return a.addOperations(services, options)
 }

@@ -16,7 +16,9 @@ const minSecretLength = 32
 
 // Config holds every setting; docs/configuration.md describes each variable.
 type Config struct {
+	ListenHost       string   `env:"LISTEN_HOST"`
 	Port             int      `env:"PORT" envDefault:"8080"`
+	MetricsAddress   string   `env:"METRICS_ADDRESS"`
 	DatabaseURL      string   `env:"DATABASE_URL,notEmpty"`
 	DatabasePoolSize int      `env:"DATABASE_POOL_SIZE" envDefault:"16"`
 	RedisURL         string   `env:"REDIS_URL,notEmpty"`

@@ -9,7 +9,6 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
-	"syscall"
 	"time"
 
 	"github.com/google/renameio/v2"
@@ -23,7 +22,8 @@ import (
 	"tongzhuo/server/internal/model"
 )
 
-var errStorageFull = apperror.New(apperror.KindStorageFull, "storage_full", "the server's disk is full; the file was not stored")
+// ErrFull reports a write that failed for lack of disk space.
+var ErrFull = apperror.New(apperror.KindStorageFull, "storage_full", "the server's disk is full; nothing was stored")
 
 // Store holds one row and one file on disk per upload.
 type Store struct {
@@ -72,11 +72,8 @@ func (s *Store) Save(ctx context.Context, file model.File, data []byte) (contrac
 		}
 		return renameio.WriteFile(s.buildDiskPath(file.ID, file.Kind), data, 0o600, renameio.WithTempDir(s.directory))
 	})
-	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) {
-		return contract.StoredFile{}, errStorageFull
-	}
 	if err != nil {
-		return contract.StoredFile{}, fmt.Errorf("save file %s: %w", file.ID, err)
+		return contract.StoredFile{}, fmt.Errorf("save file %s: %w", file.ID, translateDiskError(err))
 	}
 	return contract.StoredFile{ID: file.ID, Kind: file.Kind, URL: s.SignPath(file.ID, file.Kind), DurationMs: file.DurationMs}, nil
 }
@@ -116,18 +113,19 @@ type Reference struct {
 }
 
 // RequireUsable returns a field error unless each referenced file has the expected kind and is
-// the user's own or shared. A reference with a zero ID is ignored.
+// the user's own or shared. A reference with a zero ID is ignored. It restarts the grace period
+// of each file, so the clean-up cannot delete one that the caller is about to refer to.
 func RequireUsable(db *gorm.DB, userID uuid.UUID, references ...Reference) error {
 	for _, reference := range references {
 		if reference.ID == uuid.Nil {
 			continue
 		}
-		file, err := database.TakeOptional[model.File](
-			db.Where("id = ? AND kind = ? AND (owner_id = ? OR owner_id IS NULL)", reference.ID, reference.Kind, userID))
-		if err != nil {
-			return fmt.Errorf("load file %s: %w", reference.ID, err)
+		result := db.Exec("UPDATE files SET unreferenced_since = NULL WHERE id = ? AND kind = ? AND (owner_id = ? OR owner_id IS NULL)",
+			reference.ID, reference.Kind, userID)
+		if result.Error != nil {
+			return fmt.Errorf("claim file %s: %w", reference.ID, result.Error)
 		}
-		if file == nil {
+		if result.RowsAffected == 0 {
 			return apperror.NewInvalidField(reference.Field, apperror.FieldInvalid, "must name an %s file that you uploaded", reference.Kind)
 		}
 	}
