@@ -10,11 +10,7 @@ const UPLOAD_TIMEOUT_MS = 300_000;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
 /** A stored request was checked against the API's types when it was enqueued. */
-type SendRequest = (
-  method: string,
-  path: string,
-  options: object,
-) => Parameters<typeof unwrap>[0];
+type SendRequest = (method: string, path: string, options: object) => Parameters<typeof unwrap>[0];
 
 function isRefusal(error: unknown): error is ApiError {
   return (

@@ -26,7 +26,7 @@ func (s *Server) sendChatMessage(c *gin.Context) error {
 // sendVoiceTurn serves POST /ai/voice.
 func (s *Server) sendVoiceTurn(c *gin.Context) (err error) {
 	var turn assistant.VoiceTurn
-	if turn.WAV, err = readFormFile(c, "file"); err != nil {
+	if turn.WAV, err = readFormFile(c); err != nil {
 		return err
 	}
 	if turn.ThreadID, err = readFormID(c, "threadId"); err != nil {

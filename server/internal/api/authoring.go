@@ -17,7 +17,7 @@ func (s *Server) ParseWordListText(_ context.Context, request ParseWordListTextR
 
 // parseWordListFile serves POST /word-lists/file.
 func (s *Server) parseWordListFile(c *gin.Context) error {
-	data, err := readFormFile(c, "file")
+	data, err := readFormFile(c)
 	if err != nil {
 		return err
 	}

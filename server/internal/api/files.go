@@ -14,7 +14,7 @@ import (
 
 // uploadFile serves PUT /files/{id}.
 func (s *Server) uploadFile(c *gin.Context) error {
-	data, err := readFormFile(c, "file")
+	data, err := readFormFile(c)
 	if err != nil {
 		return err
 	}
@@ -30,8 +30,9 @@ func (s *Server) uploadFile(c *gin.Context) error {
 	return writeJSON(c, http.StatusOK, file)
 }
 
-// readFormFile returns the bytes of one file of a multipart request, and checks the form's text fields.
-func readFormFile(c *gin.Context, field string) ([]byte, error) {
+// readFormFile returns the bytes of the "file" part of a multipart request, and checks the form's text fields.
+func readFormFile(c *gin.Context) ([]byte, error) {
+	const field = "file"
 	header, err := c.FormFile(field)
 	if isBodyTooLarge(err) {
 		return nil, err

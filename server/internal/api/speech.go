@@ -30,7 +30,7 @@ func (s *Server) scoreSpeech(c *gin.Context) error {
 }
 
 func parseSpeechForm(c *gin.Context) (pronunciation.Request, error) {
-	wav, err := readFormFile(c, "file")
+	wav, err := readFormFile(c)
 	if err != nil {
 		return pronunciation.Request{}, err
 	}

@@ -9,8 +9,7 @@ import (
 	"net/http"
 	"slices"
 	"time"
-	// Students' time zones must resolve on a system without a zone database.
-	_ "time/tzdata"
+	_ "time/tzdata" // Students' time zones must resolve on a system without a zone database.
 
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"

@@ -13,10 +13,10 @@ import (
 	"tongzhuo/server/test/testapp"
 )
 
-func handInAs(app *testapp.App, homework testapp.Homework, name string, responses ...contract.AnswerResponse) contract.SubmissionDetail {
+func handInAs(app *testapp.App, homework testapp.Homework, name string, responses ...contract.AnswerResponse) {
 	student := app.CreateUser(contract.RoleStudent, name)
 	student.JoinClass(homework.Class)
-	return student.HandIn(homework.AssignmentDetail, responses...)
+	student.HandIn(homework.AssignmentDetail, responses...)
 }
 
 func getForClass[Reply any](homework testapp.Homework, resource string) Reply {

@@ -114,8 +114,8 @@ func (a *App) ReadLogs() string { return a.logs.String() }
 func (a *App) stop() {
 	a.server.Close()
 	ctx := context.Background()
-	for keys := a.Redis.Scan(ctx, 0, "*"+a.Config.RedisPrefix+"*", 1000).Iterator(); keys.Next(ctx); {
-		a.Redis.Del(ctx, keys.Val())
+	for key := range a.Redis.Scan(ctx, 0, "*"+a.Config.RedisPrefix+"*", 1000).Iterator().Vals(ctx) {
+		a.Redis.Del(ctx, key)
 	}
 	assert.NoError(a.t, a.Close())
 	if a.t.Failed() {
