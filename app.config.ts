@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const APP_ID = 'app.tongzhuo.mobile';
 const BRAND_COLOR = '#5C94FC';
+const STORAGE_SIZE_KEY = 'AsyncStorage_db_size_in_MB';
 const MICROPHONE_TEXT = 'Tongzhuo records your voice to give feedback on your pronunciation.';
 const CAMERA_TEXT = 'Tongzhuo uses the camera to read text, scan class codes and add pictures.';
 const PHOTOS_TEXT =
@@ -56,4 +58,11 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The default of 6 MB is less than the caches of a few users who share a phone.
+export default withGradleProperties(config, (gradleConfig) => {
+  gradleConfig.modResults = [
+    ...gradleConfig.modResults.filter((item) => !('key' in item) || item.key !== STORAGE_SIZE_KEY),
+    { type: 'property', key: STORAGE_SIZE_KEY, value: '100' },
+  ];
+  return gradleConfig;
+});

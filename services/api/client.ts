@@ -19,6 +19,8 @@ interface Credentials {
 }
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+/** The code of an error reply whose body is not in the API's format. */
+export const PROXY_ERROR_CODE = 'unavailable';
 
 let connection: ApiConnection = { baseUrl: 'http://localhost' };
 let credentials: Credentials | null = null;
@@ -63,10 +65,6 @@ export function setApiCredentials(nextCredentials: Credentials | null): void {
   credentials = nextCredentials;
 }
 
-export function getApiToken(): string | undefined {
-  return credentials?.token;
-}
-
 /** Makes a server path, such as a signed file path, absolute. Other URIs pass through. */
 export function resolveApiUrl(path: string): string {
   return path.startsWith('/') ? connection.baseUrl + path : path;
@@ -86,6 +84,6 @@ export async function unwrap<Data>(
   });
   if (response.ok) return data as Data;
   // A proxy in front of the server answers in its own format.
-  const proxyError = { code: 'unavailable', message: `HTTP status ${response.status}` };
+  const proxyError = { code: PROXY_ERROR_CODE, message: `HTTP status ${response.status}` };
   throw new ApiError(response.status, isErrorBody(error) ? error : proxyError);
 }

@@ -5,7 +5,7 @@ import { api, createFetch, unwrap, type Schemas } from './client';
 import type { FileStore } from '@/services/device/types';
 
 /** The longest recording is 3.8 MB, which takes two minutes at 256 kbit/s. */
-export const UPLOAD_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Returns the request options that send `fields` as a form, with the file at the URI `fields.file`. */
 export async function buildUploadOptions<Fields extends { file: string } & Record<string, string>>(

@@ -1,8 +1,12 @@
 import { z } from 'zod';
 
 import { listUserTexts, type AnswerDraft } from './attempts';
+import { MAX_STORED_LENGTH } from './persisted-store';
 import { answerResponseSchema } from './sync-state';
 import type { Drafts, UserSync } from './user-sync';
+
+/** Only a large paste is longer, and storing it would evict the drafts that were typed. */
+export const MAX_DRAFT_LENGTH = 100_000;
 
 export const answerDraftSchema: z.ZodType<AnswerDraft> = z.object({
   response: answerResponseSchema,
@@ -22,12 +26,20 @@ export function readDraft<Value>(
   return schema.safeParse(drafts[key]).data;
 }
 
-/** A `value` of undefined removes the draft. */
+/** Drops the least recently written drafts, which come first, until the rest fit in one value. */
+function evictOldestDrafts(drafts: Drafts): Drafts {
+  if (JSON.stringify(drafts).length <= MAX_STORED_LENGTH) return drafts;
+  return evictOldestDrafts(Object.fromEntries(Object.entries(drafts).slice(1)));
+}
+
+/** A `value` of undefined removes the draft. One over `MAX_DRAFT_LENGTH` leaves the previous one. */
 export function writeDraft(sync: UserSync, key: string, value: unknown): Promise<void> {
   return sync.drafts.update((drafts) => {
     const { [key]: previousValue, ...otherDrafts } = drafts;
     if (value === previousValue) return drafts;
-    return value === undefined ? otherDrafts : { ...otherDrafts, [key]: value };
+    if (value === undefined) return otherDrafts;
+    if (JSON.stringify(value).length > MAX_DRAFT_LENGTH) return drafts;
+    return evictOldestDrafts({ ...otherDrafts, [key]: value });
   });
 }
 

@@ -1,5 +1,8 @@
 import type { z } from 'zod';
 
+/** Android cannot read a value over 2 MiB, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
+export const MAX_STORED_LENGTH = 650_000;
+
 /** The part of AsyncStorage that a store uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -77,7 +80,12 @@ export class PersistedStore<State> {
   private async writeLatestState(): Promise<void> {
     const state = this.state;
     if (this.isClosed || state === this.storedState) return;
-    await this.options.storage.setItem(this.options.key, JSON.stringify(state));
+    const { storage, key } = this.options;
+    const text = JSON.stringify(state);
+    if (text.length > MAX_STORED_LENGTH) {
+      throw new RangeError(`value of ${key} has length ${text.length}, over ${MAX_STORED_LENGTH}`);
+    }
+    await storage.setItem(key, text);
     this.storedState = state;
   }
 }

@@ -1,11 +1,12 @@
 import { dehydrate, QueryClient } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
-import { MAX_CACHE_LENGTH, serializeCache } from './query-cache';
+import { MAX_STORED_LENGTH } from './persisted-store';
+import { serializeCache } from './query-cache';
 
 it('leaves out the oldest queries when the cache is too large to read back', () => {
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  const data = '字'.repeat(MAX_CACHE_LENGTH * 0.4);
+  const data = '字'.repeat(MAX_STORED_LENGTH * 0.4);
   [1, 2, 3].forEach((updatedAt) => queryClient.setQueryData([updatedAt], data, { updatedAt }));
 
   const text = serializeCache({ timestamp: 0, buster: '', clientState: dehydrate(queryClient) });

@@ -7,6 +7,8 @@ import {
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 
+import { MAX_STORED_LENGTH } from './persisted-store';
+
 import { ApiError } from '@/services/api/errors';
 
 const STALE_TIME_MS = 15_000;
@@ -14,8 +16,6 @@ const MAX_RETRY_COUNT = 1;
 /** Change this when a cached response changes shape; caches of another version are discarded. */
 const CACHE_VERSION = '1';
 const WRITE_THROTTLE_MS = 1_000;
-/** Android cannot read a value over 2 MiB, and a UTF-16 code unit takes up to 3 bytes in UTF-8. */
-export const MAX_CACHE_LENGTH = 650_000;
 
 function shouldRetryQuery(failureCount: number, error: unknown): boolean {
   const isRefusal = error instanceof ApiError && error.status >= 400 && error.status < 500;
@@ -33,9 +33,9 @@ export function createUserQueryClient(): QueryClient {
   });
 }
 
-/** Serializes the most recently fetched queries that fit in `MAX_CACHE_LENGTH`. */
+/** Serializes the most recently fetched queries that fit in `MAX_STORED_LENGTH`. */
 export function serializeCache(client: PersistedClient): string {
-  let remainingLength = MAX_CACHE_LENGTH;
+  let remainingLength = MAX_STORED_LENGTH;
   const queries = [...client.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     // A failed refetch leaves the data usable, and its error cannot be serialized.

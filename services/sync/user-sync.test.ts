@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { saveAnswer, submitAttempt, type AttemptTarget } from './attempts';
-import { writeDraft } from './drafts';
+import { MAX_DRAFT_LENGTH, writeDraft } from './drafts';
 import { buildHomeworkEntry } from './homework-entries';
 import { prepareOfflineHomework } from './homework-queries';
+import { MAX_STORED_LENGTH } from './persisted-store';
 import { homeworkKeys } from './query-keys';
 import { openUserSync, type UserSync } from './user-sync';
 
@@ -64,6 +65,22 @@ it.each([401, 408, 429, 500, 503])('keeps a queued answer after a %i', async (st
   await answerAndFlush(sync);
 
   expect(sync.store.getState().writes).toHaveLength(2);
+});
+
+it.each([400, 403, 404])('keeps a queued answer after a %i from a proxy', async (status) => {
+  connect(async () => new Response('<html>Blocked</html>', { status }));
+  const sync = await openSync();
+  await answerAndFlush(sync);
+
+  expect(sync.store.getState().writes).toHaveLength(2);
+});
+
+it('drops a queued answer that a proxy finds too large', async () => {
+  connect(async () => new Response('<html>Too large</html>', { status: 413 }));
+  const sync = await openSync();
+  await answerAndFlush(sync);
+
+  expect(sync.store.getState().writes).toEqual([]);
 });
 
 it.each([400, 403, 404, 409])('drops a queued answer after a %i', async (status) => {
@@ -174,5 +191,36 @@ it('starts afresh when the teacher has reopened a finished assignment', async ()
     status: 'open',
     submissionId: 'second-attempt',
     answeredCount: 0,
+  });
+});
+
+describe('values that Android could not read back', () => {
+  const listStoredDraftKeys = async () => Object.keys((await openSync()).drafts.getState());
+
+  it('stores the other drafts after a very large paste', async () => {
+    const sync = await openSync();
+    await writeDraft(sync, 'word-list', '字'.repeat(MAX_STORED_LENGTH));
+    await writeDraft(sync, 'essay', '我爱茶');
+
+    expect(await listStoredDraftKeys()).toEqual(['essay']);
+  });
+
+  it('evicts the least recently written draft when the drafts no longer fit', async () => {
+    const sync = await openSync();
+    for (const [index, key] of ['a', 'b', 'c', 'd', 'e', 'f', 'a', 'g'].entries()) {
+      await writeDraft(sync, key, String(index).repeat(MAX_DRAFT_LENGTH - 2));
+    }
+
+    expect(await listStoredDraftKeys()).toEqual(['c', 'd', 'e', 'f', 'a', 'g']);
+  });
+
+  it('keeps the stored queue when the next one is too large', async () => {
+    const sync = await openSync();
+    await answerAndFlush(sync);
+    const response = { text: '字'.repeat(MAX_STORED_LENGTH) };
+
+    await expect(saveAnswer(sync, TARGET, { ...ANSWER, response })).rejects.toThrow(RangeError);
+
+    expect((await openSync()).store.getState().writes).toHaveLength(2);
   });
 });
