@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+
+import { useOverlayState } from '@/contexts/overlay-context';
 import { useSession } from '@/contexts/session-context';
 import { SyncProvider } from '@/contexts/sync-context';
 import { useConnectivity } from '@/hooks/use-connectivity';
@@ -13,6 +16,11 @@ export function RootNavigator() {
   const [pendingLink, clearPendingLink] = usePendingLink();
   useConnectivity();
   useReminderCleanup();
+
+  // Dialogs are drawn above the navigator, and one that is open when a session expires names its data.
+  const { setOverlay } = useOverlayState();
+  const userId = session?.profile.id;
+  useEffect(() => () => setOverlay(null), [userId, setOverlay]);
 
   if (!session) return <StackNavigator />;
   return (

@@ -12,3 +12,9 @@ export async function chooseAndCheck(name: string): Promise<void> {
   await chooseOption(name);
   await pressButton('Check');
 }
+
+/** Presses the button named `menuName`, then the action sheet's entry `label`. */
+export async function chooseMenuAction(menuName: string | RegExp, label: string): Promise<void> {
+  await pressButton(menuName);
+  await fireEventAsync.press(await screen.findByText(label));
+}

@@ -7,6 +7,7 @@ import { ScoreRing } from '@/components/ui/score-ring';
 import { Sheet } from '@/components/ui/sheet';
 import { WordLookupProvider } from '@/components/words/word-lookup-provider';
 import { useMarkAnswer } from '@/hooks/use-mark-answer';
+import { useScreenLeave } from '@/hooks/use-screen-leave';
 import { showErrorToast } from '@/services/toast';
 
 interface TrialMarkingProps {
@@ -19,6 +20,8 @@ interface TrialMarkingProps {
 export function TrialMarking({ exercise, response, Review }: TrialMarkingProps) {
   const { t } = useTranslation('marking');
   const { mutate, data: result, isPending, reset } = useMarkAnswer();
+  // The sheet would cover the screen that "Say it" in its word sheet opens.
+  useScreenLeave(reset);
   return (
     <>
       <Button
