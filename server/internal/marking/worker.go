@@ -21,8 +21,9 @@ const (
 	taskCheckInterval = 50 * time.Millisecond
 	enqueueTimeout    = time.Second
 	recoveryBatchSize = 1000
-	// recoveryUniqueTTL stops recovery from queueing an answer again and again during a backlog.
-	recoveryUniqueTTL = time.Minute
+	// recoveryUniqueIntervals is the number of searches that skip an answer which recovery has queued,
+	// so that a backlog is not queued again and again.
+	recoveryUniqueIntervals = 4
 )
 
 // Config tunes the background worker.
@@ -124,10 +125,12 @@ func (w *Worker) handleTask(ctx context.Context, task *asynq.Task) {
 func (w *Worker) runRecovery(ctx context.Context) {
 	ticker := time.NewTicker(w.options.Config.RecoveryInterval)
 	defer ticker.Stop()
+	// asynq refuses a TTL under one second.
+	uniqueTTL := max(time.Second, recoveryUniqueIntervals*w.options.Config.RecoveryInterval)
 	for {
 		answerIDs, err := listUnleasedAnswers(w.options.DB.WithContext(ctx), recoveryBatchSize)
 		if err == nil {
-			err = w.enqueueTasks(ctx, answerIDs, asynq.Unique(recoveryUniqueTTL))
+			err = w.enqueueTasks(ctx, answerIDs, asynq.Unique(uniqueTTL))
 		}
 		if err != nil && ctx.Err() == nil {
 			w.options.Logger.WarnContext(ctx, "recover pending answers", "error", err)

@@ -117,7 +117,7 @@ func encodeBody(t testing.TB, body any) (contentType string, encoded []byte) {
 	case string:
 		return "application/json", []byte(typed)
 	case Form:
-		return encodeForm(t, typed)
+		return EncodeForm(t, typed)
 	default:
 		encoded, err := json.Marshal(body)
 		require.NoError(t, err)
@@ -125,7 +125,8 @@ func encodeBody(t testing.TB, body any) (contentType string, encoded []byte) {
 	}
 }
 
-func encodeForm(t testing.TB, form Form) (contentType string, encoded []byte) {
+// EncodeForm returns the multipart encoding of form.
+func EncodeForm(t testing.TB, form Form) (contentType string, encoded []byte) {
 	var buffer bytes.Buffer
 	writer := multipart.NewWriter(&buffer)
 	for name, value := range form.Fields {
