@@ -4,9 +4,9 @@ import { useCallback, useEffect, useRef } from 'react';
 import { createFetch } from '@/services/api/client';
 
 /** Longer than the server's default provider timeout, so that the server's error arrives first. */
-export const AI_TIMEOUT_MS = 100_000;
+const AI_TIMEOUT_MS = 120_000;
 
-const aiFetch = createFetch({ timeoutMs: AI_TIMEOUT_MS });
+export const aiFetch = createFetch({ timeoutMs: AI_TIMEOUT_MS });
 
 /** Spread these into the options of the API call. */
 export interface AiRequestOptions {
@@ -23,7 +23,6 @@ export function useAiMutation<Input, Output>(
 ) {
   const controller = useRef<AbortController>(undefined);
   const mutation = useMutation({
-    networkMode: 'always',
     retry: false,
     mutationFn: (input: Input) => {
       controller.current?.abort();

@@ -7,6 +7,7 @@ import {
 import { useMemo } from 'react';
 
 import { api, unwrap, type Schemas } from '@/services/api/client';
+import { CURSOR_PAGING } from '@/services/api/paging';
 import { showErrorToast } from '@/services/toast';
 
 type MessagePages = InfiniteData<Schemas['ChatMessagePage'], string | undefined>;
@@ -20,8 +21,7 @@ export function useChatThreads(mode: Schemas['ChatMode']) {
     queryKey: [...THREADS_KEY, mode],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET('/chat-threads', { params: { query: { mode, cursor } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     meta: { persist: false },
   });
 }
@@ -37,8 +37,7 @@ export function useThreadMessages(threadId: string, isNew = false) {
       const params = { path: { id: threadId }, query: { cursor, limit: MESSAGE_PAGE_SIZE } };
       return unwrap(api.GET('/chat-threads/{id}/messages', { params, signal }));
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     enabled: !isNew,
     meta: { persist: false },
   });
@@ -67,7 +66,6 @@ export function useAddTurn(threadId: string) {
 export function useDeleteThread() {
   const queryClient = useQueryClient();
   return useMutation({
-    networkMode: 'always',
     mutationFn: (id: string) =>
       unwrap(api.DELETE('/chat-threads/{id}', { params: { path: { id } } })),
     onSuccess: (_, id) => {

@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { api, unwrap } from '@/services/api/client';
+import { CURSOR_PAGING, listPageItems } from '@/services/api/paging';
 
 export const classKeys = {
   all: ['classes'] as const,
@@ -11,10 +12,9 @@ export const classKeys = {
 export function useClasses() {
   return useInfiniteQuery({
     queryKey: classKeys.list,
-    initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET('/classes', { params: { query: { cursor } }, signal })),
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING,
+    select: listPageItems,
   });
 }

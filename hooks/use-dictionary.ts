@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { WordReference } from '@/contexts/word-lookup-context';
-import { api, createFetch, unwrap } from '@/services/api/client';
+import { api, unwrap } from '@/services/api/client';
 
-import { AI_TIMEOUT_MS } from './use-ai-mutation';
+import { aiFetch } from './use-ai-mutation';
 import { useLanguage } from './use-language';
 
 export const wordKeys = {
@@ -28,7 +28,7 @@ export function useWordTranslation(text: string) {
       unwrap(
         api.GET('/dictionary/translation', {
           params: { query: { text, language } },
-          fetch: createFetch({ timeoutMs: AI_TIMEOUT_MS }),
+          fetch: aiFetch,
           signal,
         }),
       ),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/contexts/device-context';
 import { api, unwrap, type Schemas } from '@/services/api/client';
+import { CURSOR_PAGING, listPageItems } from '@/services/api/paging';
 import { homeworkKeys } from '@/services/sync/query-keys';
 import { showErrorToast } from '@/services/toast';
 
@@ -32,7 +33,6 @@ export function useExportGradebook({ id, name }: Schemas['Class']) {
   const { t } = useTranslation('insights');
   const { files, sharing } = useDevice();
   return useMutation({
-    networkMode: 'always',
     async mutationFn() {
       const query = { studentLabel: t('gradebook.student'), meanLabel: t('gradebook.mean') };
       const workbook = await unwrap(
@@ -65,9 +65,8 @@ export function useExerciseAnswers(id: string, exerciseId: string) {
         api.GET('/assignments/{id}/exercises/{exerciseId}/answers', { params, signal }),
       );
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING,
+    select: listPageItems,
     meta: { persist: false },
   });
 }
@@ -75,7 +74,6 @@ export function useExerciseAnswers(id: string, exerciseId: string) {
 export function useCorrectKey(id: string, exerciseId: string) {
   const queryClient = useQueryClient();
   return useMutation({
-    networkMode: 'always',
     mutationFn: (body: Schemas['KeyCorrection']) =>
       unwrap(
         api.PUT('/assignments/{id}/exercises/{exerciseId}/key', {

@@ -6,7 +6,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
-import { api, unwrap, type Schemas } from '@/services/api/client';
+import { api, buildIdParams, unwrap, type Schemas } from '@/services/api/client';
+import { CURSOR_PAGING, listPageItems } from '@/services/api/paging';
 import { homeworkKeys } from '@/services/sync/query-keys';
 
 export interface LibraryFilter {
@@ -20,8 +21,6 @@ export const libraryKeys = {
   exercise: (exerciseId: string) => ['exercises', exerciseId] as const,
 };
 
-const toParams = (exerciseId: string) => ({ path: { id: exerciseId } });
-
 export function useLibrary(filter: LibraryFilter) {
   return useInfiniteQuery({
     queryKey: [...libraryKeys.lists, filter],
@@ -29,9 +28,8 @@ export function useLibrary(filter: LibraryFilter) {
       unwrap(
         api.GET('/exercises', { params: { query: { ...filter, cursor: pageParam } }, signal }),
       ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING,
+    select: listPageItems,
     placeholderData: keepPreviousData,
     meta: { persist: !filter.query },
   });
@@ -41,7 +39,7 @@ export function useExercise(exerciseId: string) {
   return useQuery({
     queryKey: libraryKeys.exercise(exerciseId),
     queryFn: ({ signal }) =>
-      unwrap(api.GET('/exercises/{id}', { params: toParams(exerciseId), signal })),
+      unwrap(api.GET('/exercises/{id}', { params: buildIdParams(exerciseId), signal })),
   });
 }
 
@@ -67,7 +65,7 @@ export function useSaveExercise() {
       body: Schemas['ExerciseContent'];
     }) =>
       exerciseId
-        ? unwrap(api.PUT('/exercises/{id}', { params: toParams(exerciseId), body }))
+        ? unwrap(api.PUT('/exercises/{id}', { params: buildIdParams(exerciseId), body }))
         : unwrap(api.POST('/exercises', { body })),
     onSuccess: (exercise) => {
       queryClient.setQueryData(libraryKeys.exercise(exercise.id), exercise);
@@ -79,7 +77,7 @@ export function useSaveExercise() {
 export function useDuplicateExercise() {
   return useMutation({
     mutationFn: (exerciseId: string) =>
-      unwrap(api.POST('/exercises/{id}/duplicate', { params: toParams(exerciseId) })),
+      unwrap(api.POST('/exercises/{id}/duplicate', { params: buildIdParams(exerciseId) })),
     onSuccess: useReloadLibrary(),
   });
 }
@@ -87,7 +85,7 @@ export function useDuplicateExercise() {
 export function useDeleteExercise() {
   return useMutation({
     mutationFn: (exerciseId: string) =>
-      unwrap(api.DELETE('/exercises/{id}', { params: toParams(exerciseId) })),
+      unwrap(api.DELETE('/exercises/{id}', { params: buildIdParams(exerciseId) })),
     onSuccess: useReloadLibrary(),
   });
 }

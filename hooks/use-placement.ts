@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { api, createFetch, unwrap } from '@/services/api/client';
+import { api, unwrap } from '@/services/api/client';
 
 import { PROFILE_KEY } from './use-account';
-import { AI_TIMEOUT_MS } from './use-ai-mutation';
+import { aiFetch } from './use-ai-mutation';
 import { useRefetchOnFocus } from './use-refetch-on-focus';
 
 const placementKey = ['placement'] as const;
@@ -37,7 +37,7 @@ export function useAbilityReport(submissionId: string, { enabled }: { enabled: b
       const detail = await unwrap(
         api.PUT('/ai/placement/{id}/report', {
           params: { path: { id: submissionId } },
-          fetch: createFetch({ timeoutMs: AI_TIMEOUT_MS }),
+          fetch: aiFetch,
         }),
       );
       void queryClient.invalidateQueries({ queryKey: PROFILE_KEY });

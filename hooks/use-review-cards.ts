@@ -2,6 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useTranslation } from 'react-i18next';
 
 import { api, unwrap, type Schemas } from '@/services/api/client';
+import { CURSOR_PAGING, listPageItems } from '@/services/api/paging';
 import { showErrorToast } from '@/services/toast';
 import { applySchedule, computeSchedule } from '@/utils/card-schedule';
 
@@ -62,9 +63,8 @@ export function useMistakes(kind: Schemas['CardKind'] | undefined) {
     queryKey: [...CARDS_KEY, 'mistakes', kind],
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET('/mistakes', { params: { query: { kind, cursor, limit: 20 } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING,
+    select: listPageItems,
     staleTime: 0,
   });
 }

@@ -12,7 +12,6 @@ export function useSavedComments() {
     queryFn: ({ signal }) => unwrap(api.GET('/saved-comments', { signal })),
   });
   const options = {
-    networkMode: 'always',
     onSuccess: (list: Schemas['SavedCommentList']) =>
       queryClient.setQueryData(SAVED_COMMENTS_KEY, list),
     onError: showErrorToast,

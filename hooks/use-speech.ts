@@ -16,7 +16,7 @@ export interface SpeechTarget {
   readings?: Record<number, string>;
 }
 
-export async function scoreSpeech(
+async function scoreSpeech(
   files: FileStore,
   audioUri: string,
   { mode, text = '', readings = {} }: SpeechTarget,
@@ -39,7 +39,6 @@ export function useSpeechResult(audioUri: string | undefined, target: SpeechTarg
     queryKey: ['speech', audioUri, target],
     queryFn:
       audioUri && target ? ({ signal }) => scoreSpeech(files, audioUri, target, signal) : skipToken,
-    networkMode: 'online',
     staleTime: Infinity,
     retry: false,
     refetchOnWindowFocus: false,

@@ -1,16 +1,14 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { aiFetch } from '@/hooks/use-ai-mutation';
 import { libraryKeys } from '@/hooks/use-library';
-import { api, createFetch, unwrap, type Schemas } from '@/services/api/client';
+import { api, buildIdParams, unwrap, type Schemas } from '@/services/api/client';
+import { CURSOR_PAGING, listPageItems } from '@/services/api/paging';
 import { homeworkKeys } from '@/services/sync/query-keys';
 
 type AssignmentDetail = Schemas['AssignmentDetail'];
 
-/** A model writes a dozen exercises in one reply. */
-const AI_TIMEOUT_MS = 120_000;
 const CLASS_LISTS_KEY = [...homeworkKeys.all, 'class'] as const;
-
-const toParams = (id: string) => ({ path: { id } });
 
 export function useClassAssignments(classId: string) {
   return useInfiniteQuery({
@@ -18,13 +16,12 @@ export function useClassAssignments(classId: string) {
     queryFn: ({ pageParam, signal }) =>
       unwrap(
         api.GET('/classes/{id}/assignments', {
-          params: { ...toParams(classId), query: { cursor: pageParam } },
+          params: { ...buildIdParams(classId), query: { cursor: pageParam } },
           signal,
         }),
       ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...CURSOR_PAGING,
+    select: listPageItems,
   });
 }
 
@@ -32,7 +29,7 @@ export function useAssignmentSource(assignmentId: string) {
   return useQuery({
     queryKey: [...homeworkKeys.assignment(assignmentId), 'source'],
     queryFn: ({ signal }) =>
-      unwrap(api.GET('/assignments/{id}/source', { params: toParams(assignmentId), signal })),
+      unwrap(api.GET('/assignments/{id}/source', { params: buildIdParams(assignmentId), signal })),
   });
 }
 
@@ -60,7 +57,7 @@ export function useCreateAssignment() {
 
 export function useCreateWordDraft(classId: string) {
   return useAssignmentMutation((body: Schemas['WordDraftInput']) =>
-    unwrap(api.POST('/classes/{id}/word-drafts', { params: toParams(classId), body })),
+    unwrap(api.POST('/classes/{id}/word-drafts', { params: buildIdParams(classId), body })),
   );
 }
 
@@ -68,9 +65,9 @@ export function useCreateAiDraft(classId: string) {
   return useAssignmentMutation((body: Schemas['AiDraftInput']) =>
     unwrap(
       api.POST('/classes/{id}/ai-drafts', {
-        params: toParams(classId),
+        params: buildIdParams(classId),
         body,
-        fetch: createFetch({ timeoutMs: AI_TIMEOUT_MS }),
+        fetch: aiFetch,
       }),
     ),
   );
@@ -78,7 +75,7 @@ export function useCreateAiDraft(classId: string) {
 
 export function useUpdateAssignment(assignmentId: string) {
   return useAssignmentMutation((body: Schemas['AssignmentUpdate']) =>
-    unwrap(api.PATCH('/assignments/{id}', { params: toParams(assignmentId), body })),
+    unwrap(api.PATCH('/assignments/{id}', { params: buildIdParams(assignmentId), body })),
   );
 }
 
@@ -86,7 +83,7 @@ export function useUpdateAssignment(assignmentId: string) {
 export function useChangeExerciseIds() {
   return useAssignmentMutation(
     async (input: { assignmentId: string; change: (exerciseIds: string[]) => string[] }) => {
-      const params = toParams(input.assignmentId);
+      const params = buildIdParams(input.assignmentId);
       const { exerciseIds } = await unwrap(api.GET('/assignments/{id}', { params }));
       const body = { exerciseIds: [...new Set(input.change(exerciseIds))] };
       return unwrap(api.PATCH('/assignments/{id}', { params, body }));
@@ -109,7 +106,7 @@ export function useRegenerateExercise(assignmentId: string) {
     unwrap(
       api.POST('/assignments/{id}/exercises/{exerciseId}/regenerate', {
         params: { path: { id: assignmentId, exerciseId } },
-        fetch: createFetch({ timeoutMs: AI_TIMEOUT_MS }),
+        fetch: aiFetch,
       }),
     ),
   );
@@ -117,13 +114,13 @@ export function useRegenerateExercise(assignmentId: string) {
 
 export function usePublishAssignment(assignmentId: string) {
   return useAssignmentMutation(() =>
-    unwrap(api.POST('/assignments/{id}/publish', { params: toParams(assignmentId) })),
+    unwrap(api.POST('/assignments/{id}/publish', { params: buildIdParams(assignmentId) })),
   );
 }
 
 export function useCloseAssignment(assignmentId: string) {
   return useAssignmentMutation(() =>
-    unwrap(api.POST('/assignments/{id}/close', { params: toParams(assignmentId) })),
+    unwrap(api.POST('/assignments/{id}/close', { params: buildIdParams(assignmentId) })),
   );
 }
 
@@ -137,7 +134,8 @@ function useReloadClassAssignments() {
 
 export function useDeleteAssignment(assignmentId: string) {
   return useMutation({
-    mutationFn: () => unwrap(api.DELETE('/assignments/{id}', { params: toParams(assignmentId) })),
+    mutationFn: () =>
+      unwrap(api.DELETE('/assignments/{id}', { params: buildIdParams(assignmentId) })),
     onSuccess: useReloadClassAssignments(),
   });
 }
@@ -145,7 +143,7 @@ export function useDeleteAssignment(assignmentId: string) {
 export function useCopyAssignment(assignmentId: string) {
   return useMutation({
     mutationFn: (body: Schemas['AssignmentCopyInput']) =>
-      unwrap(api.POST('/assignments/{id}/copies', { params: toParams(assignmentId), body })),
+      unwrap(api.POST('/assignments/{id}/copies', { params: buildIdParams(assignmentId), body })),
     onSuccess: useReloadClassAssignments(),
   });
 }
@@ -153,6 +151,6 @@ export function useCopyAssignment(assignmentId: string) {
 export function useSendAssignmentWords(assignmentId: string) {
   return useMutation({
     mutationFn: () =>
-      unwrap(api.POST('/assignments/{id}/word-books', { params: toParams(assignmentId) })),
+      unwrap(api.POST('/assignments/{id}/word-books', { params: buildIdParams(assignmentId) })),
   });
 }

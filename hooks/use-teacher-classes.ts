@@ -1,17 +1,16 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { classKeys } from '@/hooks/use-classes';
-import { api, unwrap, type Schemas } from '@/services/api/client';
+import { api, buildIdParams, unwrap, type Schemas } from '@/services/api/client';
 import { homeworkKeys } from '@/services/sync/query-keys';
 
 const getClassKey = (classId: string) => [...classKeys.all, classId] as const;
-const toParams = (classId: string) => ({ path: { id: classId } });
 
 export function useClass(classId: string) {
   return useQuery({
     queryKey: getClassKey(classId),
     queryFn: ({ signal }) =>
-      unwrap(api.GET('/classes/{id}', { params: toParams(classId), signal })),
+      unwrap(api.GET('/classes/{id}', { params: buildIdParams(classId), signal })),
   });
 }
 
@@ -19,7 +18,7 @@ export function useRoster(classId: string) {
   return useQuery({
     queryKey: [...getClassKey(classId), 'students'],
     queryFn: ({ signal }) =>
-      unwrap(api.GET('/classes/{id}/students', { params: toParams(classId), signal })),
+      unwrap(api.GET('/classes/{id}/students', { params: buildIdParams(classId), signal })),
   });
 }
 
@@ -42,19 +41,19 @@ export function useCreateClass() {
 
 export function useRenameClass(classId: string) {
   return useClassMutation((name: string) =>
-    unwrap(api.PATCH('/classes/{id}', { params: toParams(classId), body: { name } })),
+    unwrap(api.PATCH('/classes/{id}', { params: buildIdParams(classId), body: { name } })),
   );
 }
 
 export function useCloseClass(classId: string) {
   return useClassMutation(() =>
-    unwrap(api.POST('/classes/{id}/close', { params: toParams(classId) })),
+    unwrap(api.POST('/classes/{id}/close', { params: buildIdParams(classId) })),
   );
 }
 
 export function useReplaceJoinCode(classId: string) {
   return useClassMutation(() =>
-    unwrap(api.POST('/classes/{id}/join-code', { params: toParams(classId) })),
+    unwrap(api.POST('/classes/{id}/join-code', { params: buildIdParams(classId) })),
   );
 }
 

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api, unwrap, type Schemas } from '@/services/api/client';
+import { CURSOR_PAGING } from '@/services/api/paging';
 import { showErrorToast } from '@/services/toast';
 
 import { useAiMutation } from './use-ai-mutation';
@@ -28,8 +29,7 @@ export function useTranslationHistory(query: string) {
       const params = { query: { query: query || undefined, cursor, limit: 20 } };
       return unwrap(api.GET('/translations', { params, signal }));
     },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     placeholderData: keepPreviousData,
     meta: { persist: query === '' },
   });
@@ -38,7 +38,6 @@ export function useTranslationHistory(query: string) {
 export function useDeleteTranslation() {
   const queryClient = useQueryClient();
   return useMutation({
-    networkMode: 'always',
     mutationFn: (id: string) =>
       unwrap(api.DELETE('/translations/{id}', { params: { path: { id } } })),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: TRANSLATIONS_KEY }),

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { api, unwrap, type Schemas } from '@/services/api/client';
+import { CURSOR_PAGING } from '@/services/api/paging';
 import { showErrorToast } from '@/services/toast';
 
 import { wordKeys } from './use-dictionary';
@@ -15,8 +16,7 @@ export function useSavedWords(query: string) {
     queryKey: [...wordKeys.saved, query],
     queryFn: ({ pageParam, signal }) =>
       unwrap(api.GET('/saved-words', { params: { query: { query, cursor: pageParam } }, signal })),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
     select: ({ pages }) => ({
       words: pages.flatMap((page) => page.items),
       totalCount: pages[0]?.totalCount ?? 0,

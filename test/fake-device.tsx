@@ -126,7 +126,6 @@ function createFakeNotifications() {
   return {
     schedule: jest.fn(async (item: LocalNotification) => void scheduled.set(item.id, item)),
     cancel: jest.fn(async (id: string) => void scheduled.delete(id)),
-    cancelAll: jest.fn(async () => scheduled.clear()),
     listScheduledIds: jest.fn(async () => [...scheduled.keys()]),
     subscribeToTaps: taps.subscribe,
     tap: taps.emit,

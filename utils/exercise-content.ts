@@ -11,6 +11,7 @@ export const EXERCISE_TYPES = [
   'dialogue',
 ] as const;
 export const SKILLS = ['listen', 'speak', 'read', 'write'] as const;
+export const SPEAKING_MODES = ['char', 'word', 'sentence', 'passage', 'free'] as const;
 
 /**
  * The shape of an exercise while it is edited, when any text may still be empty. Parsing a stored
@@ -44,7 +45,7 @@ export const exerciseDraftSchema = z.object({
       }),
     )
     .optional(),
-  speakingMode: z.enum(['char', 'word', 'sentence', 'passage', 'free']).optional(),
+  speakingMode: z.enum(SPEAKING_MODES).optional(),
   scenario: z.string().optional(),
   dialogue: z
     .object({

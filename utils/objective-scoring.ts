@@ -18,7 +18,7 @@ export function isAcceptedOrder(exercise: Exercise, words: string[]): boolean {
   return (exercise.answer?.orders ?? []).some((order) => order.join('') === words.join(''));
 }
 
-function getCorrectShare(exercise: Exercise, response: Response): number {
+function getCorrectFraction(exercise: Exercise, response: Response): number {
   const { answer, pairs = [] } = exercise;
   switch (exercise.type) {
     case 'truefalse':
@@ -41,7 +41,7 @@ export function scoreResponse(exercise: Exercise, response: Response): number | 
   if (exercise.isKeyWithheld) return null;
   if (response.skipped) return 0;
   if (!isObjectiveType(exercise.type)) return null;
-  return Math.round(FULL_SCORE * getCorrectShare(exercise, response));
+  return Math.round(FULL_SCORE * getCorrectFraction(exercise, response));
 }
 
 export function computeTotalScore(scores: number[]): number {
@@ -62,8 +62,8 @@ export function shuffleChips(exercise: Exercise & { id: string; options?: string
 /** Returns the right-hand tiles of a matching exercise, with at most one beside its own pair. */
 export function shuffleRightTiles(exercise: Exercise & { id: string }): string[] {
   const texts = (exercise.pairs ?? []).map((pair) => pair.right);
-  const isTooOrderly = (indexes: number[]) =>
+  const revealsPairs = (indexes: number[]) =>
     indexes.filter((index, row) => index === row).length > 1 ||
     indexes.every((index, row) => texts[index] === texts[row]);
-  return shuffleIndexes(texts.length, exercise.id, isTooOrderly).map((index) => texts[index] ?? '');
+  return shuffleIndexes(texts.length, exercise.id, revealsPairs).map((index) => texts[index] ?? '');
 }

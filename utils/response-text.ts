@@ -27,8 +27,8 @@ export function describeResponse(
   if (!matches) return words?.join('');
   const pairs = (exercise.pairs ?? []).map((pair, index) => ({
     text: `${pair.left || t('askWhy.picture', { number: index + 1 })} = ${matches[index]}`,
-    isRight: pair.right === matches[index],
+    isCorrect: pair.right === matches[index],
   }));
-  const wrongPairs = pairs.filter(({ isRight }) => !isRight);
+  const wrongPairs = pairs.filter(({ isCorrect }) => !isCorrect);
   return (wrongPairs.length > 0 ? wrongPairs : pairs).map(({ text }) => text).join(', ');
 }

@@ -13,7 +13,7 @@ export function createRandom(seed: string): () => number {
   };
 }
 
-export function shuffleItems<Item>(items: readonly Item[], random: () => number): Item[] {
+function shuffleItems<Item>(items: readonly Item[], random: () => number): Item[] {
   return items
     .map((item) => ({ item, sortKey: random() }))
     .sort((first, second) => first.sortKey - second.sortKey)

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SKILL_ICONS } from '@/components/exercises/skill-badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Sparkline } from '@/components/ui/sparkline';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/client';
-
-const SKILL_ICONS = { listen: 'headset', speak: 'mic', read: 'book', write: 'create' } as const;
 
 function TrendCard({ trend: { skill, scores } }: { trend: Schemas['SkillTrend'] }) {
   const { t } = useTranslation(['account', 'common']);

@@ -22,7 +22,7 @@ export function ReviewSession({ cards, onContinue, onExit }: ReviewSessionProps)
   const { t } = useTranslation(['cards', 'common']);
   const rateCard = useRateCard();
   const [sessionCards] = useState(() => cards.slice(0, CARDS_PER_REVIEW));
-  const [rightCount, setRightCount] = useState(0);
+  const [correctCount, setCorrectCount] = useState(0);
   const [isFinished, setIsFinished] = useState(sessionCards.length === 0);
 
   if (!isFinished) {
@@ -33,7 +33,7 @@ export function ReviewSession({ cards, onContinue, onExit }: ReviewSessionProps)
         onAnswer={async (exercise, _, score) => {
           const card = sessionCards.find((candidate) => candidate.exercise.id === exercise.id);
           if (card) await rateCard(card, score ?? 0);
-          if (score === FULL_SCORE) setRightCount((count) => count + 1);
+          if (score === FULL_SCORE) setCorrectCount((count) => count + 1);
         }}
         onFinish={() => setIsFinished(true)}
         onExit={onExit}
@@ -56,8 +56,10 @@ export function ReviewSession({ cards, onContinue, onExit }: ReviewSessionProps)
     >
       <EmptyState
         pose="cheer"
-        title={total > 0 ? t('review.result', { part: rightCount, total }) : t('review.doneTitle')}
-        message={t(rightCount < total ? 'review.missedReturn' : 'review.doneMessage')}
+        title={
+          total > 0 ? t('review.result', { part: correctCount, total }) : t('review.doneTitle')
+        }
+        message={t(correctCount < total ? 'review.missedReturn' : 'review.doneMessage')}
       />
     </Screen>
   );

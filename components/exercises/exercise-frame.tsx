@@ -18,7 +18,7 @@ interface ExerciseFrameProps {
   canContinue?: boolean;
   /** Shown beside the main button. */
   secondaryAction?: ReactNode;
-  /** Replaces the main button. Use `useExerciseActions` inside it. */
+  /** Replaces the main button. Use `useStep` inside it. */
   footer?: ReactNode;
   hidesPrompt?: boolean;
   /** Scrolls to the end whenever the content grows. */

@@ -21,7 +21,7 @@ export function RunnerSummary(props: RunnerSummaryProps) {
   const [isFinishing, setIsFinishing] = useState(false);
   const hasSkipped = skippedCount > 0;
 
-  async function finish() {
+  async function finishRun() {
     setIsFinishing(true);
     try {
       await onFinish();
@@ -40,7 +40,7 @@ export function RunnerSummary(props: RunnerSummaryProps) {
         label={finishLabel}
         variant={hasSkipped ? 'secondary' : 'primary'}
         loading={isFinishing}
-        onPress={() => void finish()}
+        onPress={() => void finishRun()}
       />
     </>
   );

@@ -4,7 +4,12 @@ import type { Exercise } from './types';
 
 import { Badge } from '@/components/ui/badge';
 
-const SKILL_ICONS = { listen: 'headset', speak: 'mic', read: 'book', write: 'pencil' } as const;
+export const SKILL_ICONS = {
+  listen: 'headset',
+  speak: 'mic',
+  read: 'book',
+  write: 'pencil',
+} as const;
 
 export function SkillBadge({ skill }: { skill: Exercise['skill'] }) {
   const { t } = useTranslation();

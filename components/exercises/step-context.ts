@@ -31,7 +31,3 @@ export function useStep(): StepContextValue {
   if (!step) throw new Error('an exercise view requires an ExerciseStep ancestor');
   return step;
 }
-
-export function useExerciseActions(): ExerciseActions {
-  return useStep();
-}

@@ -7,13 +7,10 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { List } from '@/components/ui/list';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useLibrary, type LibraryFilter } from '@/hooks/use-library';
+import { useSearchText } from '@/hooks/use-search-text';
 import type { Schemas } from '@/services/api/client';
 import { EXERCISE_TYPES, SKILLS } from '@/utils/exercise-content';
-
-const SEARCH_DELAY_MS = 250;
-const MAX_QUERY_LENGTH = 100;
 
 interface LibraryListProps {
   renderExercise: (exercise: Schemas['Exercise']) => ReactElement;
@@ -26,12 +23,8 @@ export function LibraryList({ renderExercise, emptyAction }: LibraryListProps) {
   const showActionSheet = useActionSheet();
   const [searchText, setSearchText] = useState('');
   const [{ type, skill }, setFilter] = useState<LibraryFilter>({});
-  const searchQuery = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const query = useLibrary({
-    query: [...searchQuery].slice(0, MAX_QUERY_LENGTH).join('') || undefined,
-    type,
-    skill,
-  });
+  const searchQuery = useSearchText(searchText);
+  const query = useLibrary({ query: searchQuery || undefined, type, skill });
 
   const chooseType = () =>
     showActionSheet({

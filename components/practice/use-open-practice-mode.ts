@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionSheet } from '@/components/ui/action-sheet';
 import type { PracticeRequest } from '@/hooks/use-practice';
-
-const SPEAKING_MODES = ['char', 'word', 'sentence', 'passage', 'free'] as const;
+import { SPEAKING_MODES } from '@/utils/exercise-content';
 
 /** Returns a function that opens a practice mode, through its picker if it has one. */
 export function useOpenPracticeMode() {

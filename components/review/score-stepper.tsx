@@ -20,7 +20,7 @@ export function ScoreStepper({ value, onChange }: ScoreStepperProps) {
   const { colors, scheme } = useTheme();
   const score = parseScore(value);
   const isInvalid = score === undefined && value !== '';
-  const step = (direction: 1 | -1) =>
+  const changeScore = (direction: 1 | -1) =>
     onChange(String(stepScore(score ?? STARTING_SCORE, direction)));
 
   return (
@@ -30,7 +30,7 @@ export function ScoreStepper({ value, onChange }: ScoreStepperProps) {
         label={t('review.lowerScore')}
         variant="raised"
         disabled={score === 0}
-        onPress={() => step(-1)}
+        onPress={() => changeScore(-1)}
       />
       <TextInput
         aria-label={t('review.finalScore')}
@@ -52,7 +52,7 @@ export function ScoreStepper({ value, onChange }: ScoreStepperProps) {
         label={t('review.raiseScore')}
         variant="raised"
         disabled={score === 100}
-        onPress={() => step(1)}
+        onPress={() => changeScore(1)}
       />
     </View>
   );

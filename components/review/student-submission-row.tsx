@@ -9,12 +9,13 @@ import { ScoreRing } from '@/components/ui/score-ring';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import type { Schemas } from '@/services/api/client';
+import { getDisplayScore } from '@/services/sync/submission-result';
 
 type Submission = Schemas['Submission'] & { isReviewQueued?: boolean };
 
 function SubmissionStatus({ submission }: { submission: Submission }) {
   const { t } = useTranslation('submissions');
-  const score = submission.teacherScore ?? submission.totalScore;
+  const score = getDisplayScore(submission);
   if (submission.isReviewQueued) return <QueuedBadge />;
   if (score !== undefined) return <ScoreRing score={score} size={44} />;
   return submission.state === 'failed' ? (

@@ -111,9 +111,9 @@ export function PitchChart({ syllables, voiceLabel, onPressSyllable }: PitchChar
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={[styles.cells, syllables.length === columnCount && styles.centered]}
       >
-        {syllables.map((syllable, position) => (
+        {syllables.map((syllable, index) => (
           <SyllableCell
-            key={position}
+            key={index}
             syllable={syllable}
             width={Math.max(cellWidth, MIN_CELL_WIDTH)}
             onPress={onPressSyllable}

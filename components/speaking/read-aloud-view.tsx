@@ -7,7 +7,7 @@ import { SpeechFeedback } from './speech-feedback';
 
 import { MicrophoneNeeded } from '@/components/audio/microphone-needed';
 import { ExercisePrompt } from '@/components/exercises/exercise-prompt';
-import { useExerciseActions } from '@/components/exercises/step-context';
+import { useStep } from '@/components/exercises/step-context';
 import type { Exercise, ExerciseViewProps } from '@/components/exercises/types';
 import { Button } from '@/components/ui/button';
 import type { SpeechTarget } from '@/hooks/use-speech';
@@ -24,7 +24,7 @@ function buildTarget({ speakingMode, referenceText, readings = [] }: Exercise): 
 
 export function SkipWithoutMicrophone() {
   const { t } = useTranslation('speaking');
-  const { skip } = useExerciseActions();
+  const { skip } = useStep();
   return (
     <>
       <MicrophoneNeeded message={t('microphoneSkipHint')} />

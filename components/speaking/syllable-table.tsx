@@ -115,8 +115,8 @@ export function SyllableTable({ syllables }: { syllables: Syllable[] }) {
           </View>
         ))}
       </View>
-      {syllables.map((syllable, position) => (
-        <SyllableRow key={position} syllable={syllable} />
+      {syllables.map((syllable, index) => (
+        <SyllableRow key={index} syllable={syllable} />
       ))}
     </View>
   );

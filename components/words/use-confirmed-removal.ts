@@ -10,7 +10,7 @@ export function useConfirmedRemoval() {
   const confirm = useConfirm();
   const { mutate, isPending } = useRemoveSavedWord();
 
-  async function remove(word: Schemas['SavedWord']) {
+  async function removeWord(word: Schemas['SavedWord']) {
     const isConfirmed = await confirm({
       title: t('book.removeTitle', { word: word.text }),
       message: t('book.removeMessage'),
@@ -19,5 +19,5 @@ export function useConfirmedRemoval() {
     });
     if (isConfirmed) mutate(word.id);
   }
-  return { remove, isPending };
+  return { removeWord, isPending };
 }

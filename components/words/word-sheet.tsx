@@ -61,7 +61,7 @@ export function WordSheet({ word, onClose }: WordSheetProps) {
           label={t('sheet.saved')}
           accessibilityLabel={t('sheet.savedLabel')}
           loading={removal.isPending}
-          onPress={() => void removal.remove(savedWord)}
+          onPress={() => void removal.removeWord(savedWord)}
         />
       ) : (
         <Button

@@ -6,7 +6,6 @@ export function createNotifications(): Notifications {
   return {
     schedule: async (notification) => void scheduled.set(notification.id, notification),
     cancel: async (id) => void scheduled.delete(id),
-    cancelAll: async () => scheduled.clear(),
     listScheduledIds: async () => [...scheduled.keys()],
     subscribeToTaps: () => () => undefined,
   };

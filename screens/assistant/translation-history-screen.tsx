@@ -7,16 +7,14 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useSearchText } from '@/hooks/use-search-text';
 import { useDeleteTranslation, useTranslationHistory } from '@/hooks/use-translations';
 import type { ScreenProps } from '@/navigation/types';
-
-const SEARCH_DELAY_MS = 250;
 
 export function TranslationHistoryScreen({ navigation }: ScreenProps<'TranslationHistory'>) {
   const { t } = useTranslation('assistant');
   const [search, setSearch] = useState('');
-  const query = useDebouncedValue(search.trim(), SEARCH_DELAY_MS);
+  const query = useSearchText(search);
   const history = useTranslationHistory(query);
   const deleteTranslation = useDeleteTranslation();
 

@@ -7,10 +7,10 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { EmptyState } from '@/components/ui/states';
-import { useSearchText } from '@/components/words/use-search-text';
 import { WordRow } from '@/components/words/word-row';
 import { spacing } from '@/constants/theme';
 import { useDictionarySearch } from '@/hooks/use-dictionary';
+import { useSearchText } from '@/hooks/use-search-text';
 import type { ScreenProps } from '@/navigation/types';
 
 const EXAMPLE_QUERIES = ['朋友', 'xiexie', 'hǎo', 'library'];

@@ -9,8 +9,8 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { EmptyState } from '@/components/ui/states';
 import { FieldButton } from '@/components/ui/text-field';
 import { useConfirmedRemoval } from '@/components/words/use-confirmed-removal';
-import { useSearchText } from '@/components/words/use-search-text';
 import { WordRow } from '@/components/words/word-row';
+import { useSearchText } from '@/hooks/use-search-text';
 import { useSavedWords } from '@/hooks/use-word-book';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -19,7 +19,7 @@ export function WordBookScreen({ navigation }: ScreenProps<'WordBook'>) {
   const [text, setText] = useState('');
   const search = useSearchText(text);
   const query = useSavedWords(search);
-  const { remove } = useConfirmedRemoval();
+  const { removeWord } = useConfirmedRemoval();
   const totalCount = query.data?.totalCount ?? 0;
   const openDictionary = () => navigation.navigate('Dictionary', { query: search });
 
@@ -64,7 +64,7 @@ export function WordBookScreen({ navigation }: ScreenProps<'WordBook'>) {
               <FieldButton
                 icon="trash-outline"
                 label={t('book.remove', { word: item.text })}
-                onPress={() => void remove(item)}
+                onPress={() => void removeWord(item)}
               />
             }
           />

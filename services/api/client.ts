@@ -65,6 +65,11 @@ export function setApiCredentials(nextCredentials: Credentials | null): void {
   credentials = nextCredentials;
 }
 
+/** The `params` of a route whose only parameter is `{id}`. */
+export function buildIdParams(id: string) {
+  return { path: { id } };
+}
+
 /** Makes a server path, such as a signed file path, absolute. Other URIs pass through. */
 export function resolveApiUrl(path: string): string {
   return path.startsWith('/') ? connection.baseUrl + path : path;

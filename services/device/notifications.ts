@@ -36,7 +36,6 @@ export function createNotifications(): Notifications {
     },
 
     cancel: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),
-    cancelAll: () => ExpoNotifications.cancelAllScheduledNotificationsAsync(),
 
     async listScheduledIds() {
       const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();

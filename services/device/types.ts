@@ -169,7 +169,6 @@ export interface LocalNotification {
 export interface Notifications {
   schedule(notification: LocalNotification): Promise<void>;
   cancel(id: string): Promise<void>;
-  cancelAll(): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   /** Also reports the tap that launched the app. */
   subscribeToTaps(listener: (url: string) => void): Unsubscribe;

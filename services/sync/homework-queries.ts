@@ -7,16 +7,16 @@ import { homeworkKeys } from './query-keys';
 import type { UserSync } from './user-sync';
 
 import { api, unwrap, type Schemas } from '@/services/api/client';
+import { CURSOR_PAGING } from '@/services/api/paging';
 
 const PREFETCH_STALE_TIME_MS = 60 * 60 * 1000;
 
 export function buildHomeworkListQuery() {
   return infiniteQueryOptions({
     queryKey: homeworkKeys.list,
-    initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor, signal }) =>
       unwrap(api.GET('/assignments', { params: { query: { cursor } }, signal })),
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING,
   });
 }
 

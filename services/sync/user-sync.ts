@@ -33,7 +33,7 @@ export interface UserSync {
   eraseLocalData(): Promise<void>;
 }
 
-export function getUserStoragePrefix(userId: string): string {
+function getUserStoragePrefix(userId: string): string {
   return `users/${userId}/`;
 }
 

@@ -12,9 +12,8 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { SPEAKING_MODES } from '@/utils/exercise-content';
 import { countSyllables, MAX_SPEAKING_SYLLABLES } from '@/utils/speaking-text';
-
-const SPEAKING_MODES = ['char', 'word', 'sentence', 'passage', 'free'] as const;
 
 function findTextError({ speakingMode, referenceText = '' }: ExerciseContent) {
   const syllableCount = countSyllables(referenceText);

@@ -1,4 +1,4 @@
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDebouncedValue } from './use-debounced-value';
 
 const SEARCH_DELAY_MS = 200;
 const MAX_SEARCH_LENGTH = 100;
