@@ -12,12 +12,21 @@ export interface AudioToggleOptions extends Omit<PlaybackOptions, 'range'> {
   text?: string;
   /** Starts playing on mount, or when it turns true. */
   autoPlay?: boolean;
+  /** Called when `autoPlay` starts the audio. */
+  onAutoPlay?(): void;
   /** Called when the audio has played to its end. */
   onEnded?(): void;
 }
 
 /** The state and action of a control that plays one sound. */
-export function useAudioToggle({ url, text, autoPlay, onEnded, ...options }: AudioToggleOptions) {
+export function useAudioToggle({
+  url,
+  text,
+  autoPlay,
+  onAutoPlay,
+  onEnded,
+  ...options
+}: AudioToggleOptions) {
   const uri = useMediaUri(url);
   const { isPlaying, play, stop } = usePlayback();
 
@@ -25,10 +34,13 @@ export function useAudioToggle({ url, text, autoPlay, onEnded, ...options }: Aud
     if (await play({ uri, text }, { ...options, ...overrides })) onEnded?.();
   }
 
-  const startAutomatically = useEffectEvent(start);
+  const startAutomatically = useEffectEvent(() => {
+    onAutoPlay?.();
+    void start();
+  });
   const shouldStart = Boolean(autoPlay) && (url === undefined || uri !== undefined);
   useEffect(() => {
-    if (shouldStart) void startAutomatically();
+    if (shouldStart) startAutomatically();
   }, [shouldStart]);
 
   return { isPlaying, start, toggle: () => (isPlaying ? stop() : void start()) };

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,19 +17,26 @@ import { TEXT_SCRIPTS, type Photo, type TextScript } from '@/services/device/typ
 import type { RenderHeader } from './assistant-header';
 import { TranslationForm } from './translation-form';
 
-interface PhotoTextProps {
+export interface PhotoDraft {
   photo: Photo;
+  /** Defaults to Chinese, whose recognizer reads Latin text too. */
+  script?: TextScript;
+  /** The user's corrections to the text that each script's recognizer read. */
+  edits?: Partial<Record<TextScript, string>>;
+}
+
+interface PhotoTextProps {
+  draft: PhotoDraft;
+  onChange: (draft: PhotoDraft) => void;
   renderHeader: RenderHeader;
   onRetake: () => void;
 }
 
 /** Recognizes a photo's text on the device. Only the text, as the user leaves it, is sent. */
-export function PhotoText({ photo, renderHeader, onRetake }: PhotoTextProps) {
+export function PhotoText({ draft, onChange, renderHeader, onRetake }: PhotoTextProps) {
   const { t } = useTranslation('assistant');
   const { colors } = useTheme();
-  // The Chinese recognizer reads Latin text too.
-  const [script, setScript] = useState<TextScript>('chinese');
-  const [edits, setEdits] = useState<Partial<Record<TextScript, string>>>({});
+  const { photo, script = 'chinese', edits = {} } = draft;
   const recognized = useRecognizedText(photo.uri, script);
 
   const source = (
@@ -54,7 +60,7 @@ export function PhotoText({ photo, renderHeader, onRetake }: PhotoTextProps) {
             key={option}
             label={t(`photo.scripts.${option}`)}
             selected={option === script}
-            onPress={() => setScript(option)}
+            onPress={() => onChange({ ...draft, script: option })}
           />
         ))}
       </ChipRow>
@@ -86,7 +92,7 @@ export function PhotoText({ photo, renderHeader, onRetake }: PhotoTextProps) {
       )}
       label={t('photo.textLabel')}
       text={edits[script] ?? recognized.data}
-      onChangeText={(text) => setEdits({ ...edits, [script]: text })}
+      onChangeText={(text) => onChange({ ...draft, edits: { ...edits, [script]: text } })}
       fromPhoto
     >
       {source}

@@ -19,9 +19,10 @@ const MAX_PROBLEMS_PER_TURN = 2;
 interface VoiceMessageProps {
   message: Schemas['ChatMessage'];
   autoPlay?: boolean;
+  onAutoPlay?(): void;
 }
 
-export function VoiceMessage({ message, autoPlay }: VoiceMessageProps) {
+export function VoiceMessage({ message, autoPlay, onAutoPlay }: VoiceMessageProps) {
   const { t } = useTranslation('assistant');
   const drillSyllable = useDrillSyllable();
   const { text, corrections, translation } = message;
@@ -41,6 +42,7 @@ export function VoiceMessage({ message, autoPlay }: VoiceMessageProps) {
           uri={message.audioUrl}
           text={text}
           autoPlay={autoPlay}
+          onAutoPlay={onAutoPlay}
           hasSlowReplay
           isBare
         />

@@ -32,6 +32,8 @@ export function VoiceView({ threadId, renderHeader, onClose }: VoiceViewProps) {
   const thread = useThreadMessages(threadId);
   const turn = useVoiceTurn(threadId);
   const [hasEnded, setHasEnded] = useState(false);
+  // A recycled row mounts its message again when it scrolls back into view.
+  const [autoPlayedId, setAutoPlayedId] = useState<string>();
 
   const results = thread.messages.flatMap((message) => message.corrections ?? []);
   if (hasEnded) return <VoiceSummary header={renderHeader()} results={results} onDone={onClose} />;
@@ -79,7 +81,11 @@ export function VoiceView({ threadId, renderHeader, onClose }: VoiceViewProps) {
       <MessageList
         thread={thread}
         renderMessage={(message) => (
-          <VoiceMessage message={message} autoPlay={message.id === autoPlayId} />
+          <VoiceMessage
+            message={message}
+            autoPlay={message.id === autoPlayId && message.id !== autoPlayedId}
+            onAutoPlay={() => setAutoPlayedId(message.id)}
+          />
         )}
         pendingTurn={pendingTurn}
       />

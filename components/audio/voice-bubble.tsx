@@ -19,7 +19,10 @@ const BAR_LEVELS = [
   1, 9, 3, 3, 2, 6, 7, 8, 3, 3, 1, 7, 2, 10, 4, 6, 2, 3, 7, 9, 4, 2, 6, 8, 3, 1,
 ].map((level) => level / 10);
 
-interface VoiceBubbleProps extends Pick<AudioToggleOptions, 'text' | 'autoPlay' | 'onEnded'> {
+interface VoiceBubbleProps extends Pick<
+  AudioToggleOptions,
+  'text' | 'autoPlay' | 'onAutoPlay' | 'onEnded'
+> {
   /** A server file's signed path, or a local URI. */
   uri?: string;
   durationMs?: number;

@@ -9,19 +9,18 @@ import {
 } from '@/components/assistant/assistant-header';
 import { ChatView } from '@/components/assistant/chat-view';
 import { PhotoCapture } from '@/components/assistant/photo-capture';
-import { PhotoText } from '@/components/assistant/photo-text';
+import { PhotoText, type PhotoDraft } from '@/components/assistant/photo-text';
 import { TranslateView } from '@/components/assistant/translate-view';
 import { VoiceTopics } from '@/components/assistant/voice-topics';
 import { VoiceView } from '@/components/assistant/voice-view';
-import type { Photo } from '@/services/device/types';
 
-/** A tab for students and a pushed screen for teachers. Each segment keeps its place across a switch. */
+/** A tab for students and a pushed screen for teachers. Each segment keeps its state across a switch. */
 export function AssistantScreen() {
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [segment, setSegment] = useState<AssistantSegment>('chat');
   const [chatThreadId, setChatThreadId] = useState(randomUUID);
   const [voiceThreadId, setVoiceThreadId] = useState<string>();
-  const [photo, setPhoto] = useState<Photo>();
+  const [photoDraft, setPhotoDraft] = useState<PhotoDraft>();
 
   const renderHeader: RenderHeader = (action) => (
     <AssistantHeader
@@ -47,9 +46,17 @@ export function AssistantScreen() {
     case 'translate':
       return <TranslateView renderHeader={renderHeader} />;
     case 'photo':
-      if (!photo) return <PhotoCapture header={renderHeader()} onCaptured={setPhoto} />;
+      if (!photoDraft)
+        return (
+          <PhotoCapture header={renderHeader()} onCaptured={(photo) => setPhotoDraft({ photo })} />
+        );
       return (
-        <PhotoText photo={photo} renderHeader={renderHeader} onRetake={() => setPhoto(undefined)} />
+        <PhotoText
+          draft={photoDraft}
+          onChange={setPhotoDraft}
+          renderHeader={renderHeader}
+          onRetake={() => setPhotoDraft(undefined)}
+        />
       );
     case 'voice':
       if (!voiceThreadId)
