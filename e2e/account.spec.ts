@@ -7,19 +7,12 @@ import {
   createHomework,
   createUser,
   submitAnswers,
-  type Schemas,
 } from './support/api';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { TRUE_FALSE } from './support/runner';
 
 const NEW_PASSWORD = 'a brand new password';
-const TRUE_FALSE: Schemas['ExerciseContent'] = {
-  type: 'truefalse',
-  skill: 'read',
-  prompt: 'This means “tea”.',
-  referenceText: '茶',
-  answer: { value: true },
-};
 
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 const fillField = (page: Page, name: string, text: string) =>
@@ -158,7 +151,7 @@ test('a student opens a result after the teacher deleted the account', async ({
   await pressButton(page, 'My results');
   await pressButton(page, 'At the restaurant');
 
-  await expect(page.getByText('This means “tea”.')).toBeVisible();
+  await expect(page.getByText(TRUE_FALSE.prompt)).toBeVisible();
 });
 
 test('the export is a ZIP archive of the account', async ({ page, openApp }) => {

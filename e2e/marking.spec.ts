@@ -16,13 +16,11 @@ import {
   startOutage,
   waitForState,
 } from './support/open-exercises';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { pressButtons } from './support/runner';
 
 async function submitComposition(page: Page, text: string) {
   await page.getByLabel('Your composition').fill(text);
-  await pressButton(page, 'Submit');
+  await pressButtons(page, 'Submit');
 }
 
 test('a composition of three sentences gets three rows of corrections', async ({ openApp }) => {
@@ -73,7 +71,7 @@ test('three AI failures fail the submission, and Retry marking works after recov
   expect([failed.submission?.state, failed.answers[0]?.state]).toEqual(['failed', 'error']);
 
   await endOutage();
-  await pressButton(page, 'Retry marking');
+  await pressButtons(page, 'Retry marking');
 
   await expect(page.getByTestId('sentence-correction')).toHaveCount(3);
   await expect(page.getByTestId('result-summary')).toContainText('Marked');
@@ -90,10 +88,10 @@ test('the student sees the teacher’s score of 90 and the comment at once', asy
   await expect(studentPage.getByTestId('result-summary')).toContainText('Marked');
   const page = await openApp({ user: teacher, path: `/assignments/${assignmentId}/submissions` });
 
-  await pressButton(page, 'Start reviewing');
+  await pressButtons(page, 'Start reviewing');
   await page.getByLabel('Final score').fill('90');
   await page.getByLabel('Comment', { exact: true }).fill('Much clearer this week!');
-  await pressButton(page, 'Return');
+  await pressButtons(page, 'Return');
 
   const summary = studentPage.getByTestId('result-summary');
   await expect(summary).toContainText('Returned');
@@ -107,15 +105,15 @@ test('a dialogue takes turns, gives a hint and ends with feedback per turn', asy
   const { student, assignmentId } = await createHomework([DIALOGUE]);
   const page = await openApp({ user: student, path: `/assignments/${assignmentId}` });
 
-  await pressButton(page, 'Hint');
+  await pressButtons(page, 'Hint');
   await expect(page.getByText(/Say what you would like/)).toBeVisible();
   for (const [index, text] of ['我要一个茶。', '多少钱？'].entries()) {
     await page.getByLabel('Your reply', { exact: true }).fill(text);
-    await pressButton(page, 'Send');
+    await pressButtons(page, 'Send');
     await expect(page.getByText(`Turn ${index + 2} of 10`)).toBeVisible();
   }
-  await pressButton(page, 'End');
-  await pressButton(page, 'Submit');
+  await pressButtons(page, 'End');
+  await pressButtons(page, 'Submit');
 
   const rows = page.getByTestId('sentence-correction');
   await expect(rows).toHaveCount(2);
@@ -128,10 +126,10 @@ test('the teacher sees work come in, and reopens it for another attempt', async 
   await expect(page.getByText('0 of 1 handed in')).toBeVisible();
 
   await submitAnswers(student, detail, [{ text: '我喜欢喝茶。' }]);
-  await pressButton(page, 'Start reviewing');
-  await pressButton(page, 'More');
+  await pressButtons(page, 'Start reviewing');
+  await pressButtons(page, 'More');
   await page.getByText('Reopen for another attempt').click();
-  await pressButton(page, 'Reopen');
+  await pressButtons(page, 'Reopen');
 
   await expect(page.getByText('Reopened', { exact: true })).toBeVisible();
   await expect(page.getByText('0 of 1 handed in')).toBeVisible();
@@ -159,7 +157,7 @@ test('the teacher writes a dialogue exercise', async ({ openApp }) => {
   await page.getByLabel('The AI plays').fill('The waiter');
   await page.getByLabel('The student’s goal').fill('Order tea');
   await page.getByLabel('The AI’s first line, in Chinese').fill('您喝什么？');
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
 
   const getSavedSetup = async () =>
     (await getData(teacher.api.GET('/exercises'))).items[0]?.dialogue;

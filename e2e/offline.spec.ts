@@ -2,10 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { createHomework, createUser, getData, type TestUser } from './support/api';
 import { expect, test, type OpenOptions } from './support/fixtures';
+import { COMPOSITION, COMPOSITION_TEXT } from './support/open-exercises';
 import {
   answerOption,
-  COMPOSITION,
-  COMPOSITION_TEXT,
   enterAirplaneMode,
   getResultSummary,
   leaveAirplaneMode,

@@ -1,15 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { createHomework, createUser, getData } from './support/api';
 import { expect, test } from './support/fixtures';
 import { allowMicrophone, recordFor } from './support/microphone';
+import { pressButtons } from './support/runner';
 import { READ_ALOUD, LISTENING } from './support/speaking';
 
 const SPOKEN_SECONDS = 4;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('half a second is too short, and four seconds give a score for each tone', async ({
   page,
@@ -48,7 +43,7 @@ test('a recording made offline is scored later, and the teacher hears it', async
   await page.context().setOffline(true);
   await recordFor(page, SPOKEN_SECONDS);
   await expect(page.getByText('Needs connection')).toBeVisible();
-  await pressButton(page, 'Submit');
+  await pressButtons(page, 'Submit');
   await expect(page.getByText('Queued').filter({ visible: true }).first()).toBeVisible();
   await page.context().setOffline(false);
   await expect(page.getByText('茶 fell like tone 4.')).toBeVisible();
@@ -57,9 +52,9 @@ test('a recording made offline is scored later, and the teacher hears it', async
     user: teacher,
     path: `/assignments/${assignmentId}/submissions`,
   });
-  await pressButton(teacherPage, /Test Student/);
+  await pressButtons(teacherPage, /Test Student/);
   await expect(teacherPage.getByText('茶 fell like tone 4.')).toBeVisible();
-  await pressButton(teacherPage, 'Play recording');
+  await pressButtons(teacherPage, 'Play recording');
   await expect(teacherPage.getByText('0:01')).toBeVisible();
 });
 
@@ -70,10 +65,10 @@ test('a student without a microphone hands in the rest', async ({ page, openApp 
 
   await expect(page.getByText('Microphone needed')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
-  await pressButton(page, 'Skip this one');
+  await pressButtons(page, 'Skip this one');
   await page.getByRole('radio', { name: 'True' }).click();
-  await pressButton(page, 'Check');
-  await pressButton(page, 'Submit');
+  await pressButtons(page, 'Check');
+  await pressButtons(page, 'Submit');
 
   await expect(page.getByRole('img', { name: 'Score: 50 out of 100' })).toBeVisible();
 });
@@ -83,13 +78,13 @@ test('a teacher records the audio of a speaking exercise', async ({ page, openAp
   await allowMicrophone(page);
   await openApp({ user: teacher, path: '/library' });
   await page.getByRole('button', { name: 'New exercise' }).first().click();
-  await pressButton(page, /Read aloud/);
+  await pressButtons(page, /Read aloud/);
   await page.getByLabel('Text to say', { exact: true }).fill('我想喝茶。');
 
-  await pressButton(page, 'Record');
+  await pressButtons(page, 'Record');
   await recordFor(page.getByRole('dialog'), 2);
   await expect(page.getByRole('button', { name: 'Remove audio' })).toBeVisible();
-  await pressButton(page, 'Save');
+  await pressButtons(page, 'Save');
 
   await expect
     .poll(async () => (await getData(teacher.api.GET('/exercises'))).items[0]?.promptAudioUrl)

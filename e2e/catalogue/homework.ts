@@ -5,10 +5,9 @@ import {
   type ScreenStates,
   type StateContext,
 } from '../support/catalogue';
+import { COMPOSITION, COMPOSITION_TEXT } from '../support/open-exercises';
 import {
   CHOICE,
-  COMPOSITION,
-  COMPOSITION_TEXT,
   enterAirplaneMode,
   leaveAirplaneMode,
   MATCH,

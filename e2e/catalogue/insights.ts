@@ -1,14 +1,6 @@
-import { createClass, createUser, getSeedUser } from '../support/api';
+import { createClass, createUser } from '../support/api';
 import { failRequests, type ScreenStates, type StateContext } from '../support/catalogue';
-
-function pressButton({ page }: StateContext, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
-
-async function openSeededClass(context: StateContext) {
-  await context.openApp({ user: await getSeedUser('teacher') });
-  await pressButton(context, /Chinese 2B/);
-}
+import { openSeededClass, pressButton } from '../support/catalogue-steps';
 
 function openInsightsTab({ page, t }: StateContext) {
   return page.getByRole('tab', { name: t('teaching:segments.insights') }).click();
@@ -34,7 +26,7 @@ async function openAssignment(context: StateContext) {
 
 async function openQuestions(context: StateContext) {
   await openAssignment(context);
-  await pressButton(context, context.t('insights:questions.title'));
+  await pressButton(context, new RegExp(context.t('insights:questions.title')));
 }
 
 async function openAnswers(context: StateContext) {

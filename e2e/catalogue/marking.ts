@@ -12,6 +12,7 @@ import {
   type ScreenStates,
   type StateContext,
 } from '../support/catalogue';
+import { pressButton } from '../support/catalogue-steps';
 import {
   COMPOSITION,
   COMPOSITION_TEXT,
@@ -37,9 +38,6 @@ const TURNS: Schemas['DialogueTurn'][] = [
   { role: 'ai', text: '好的。还有别的吗？' },
   { role: 'user', text: '不要了，多少钱？' },
 ];
-
-const pressButton = ({ page }: StateContext, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 async function openRunner({ openApp }: StateContext, exercise: Content) {
   const { student, assignmentId } = await createHomework([exercise]);

@@ -5,6 +5,7 @@ import {
   type ScreenStates,
   type StateContext,
 } from '../support/catalogue';
+import { pressButton } from '../support/catalogue-steps';
 import { allowMicrophone, recordFor, waitForRecording } from '../support/microphone';
 import { DIALOGUE, FREE_EXPRESSION, READ_ALOUD, LISTENING } from '../support/speaking';
 
@@ -15,10 +16,6 @@ const PASSAGE: Schemas['ExerciseContent'] = {
   referenceText:
     '星期六早上，我和朋友一起去公园跑步。中午我们在学校旁边的饭馆吃了饺子，还喝了两杯绿茶。下午下雨了，所以我在家看书。',
 };
-
-function pressButton({ page }: StateContext, name: string) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 async function openExercise({ openApp }: StateContext, exercise = READ_ALOUD) {
   const { student, assignmentId } = await createHomework([exercise, LISTENING]);

@@ -5,18 +5,10 @@ import {
   type ScreenStates,
   type StateContext,
 } from '../support/catalogue';
+import { openSeededClass, pressButton } from '../support/catalogue-steps';
 
 const WORD_LIST =
   'Lesson 3\n苹果 píngguǒ apple\n银行 yínháo bank\n朋友\n一点儿 a little, a bit\n公共汽车\nsee page 12\n苹果';
-
-function pressButton({ page }: StateContext, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-async function openSeededClass(context: StateContext) {
-  await context.openApp({ user: await getSeedUser('teacher') });
-  await pressButton(context, /Chinese 2B/);
-}
 
 async function openNewClass(context: StateContext) {
   const user = await createUser('teacher');

@@ -42,16 +42,7 @@ export const ORDER: Content = {
   answer: { orders: [['我', '明天', '去', '北京']] },
 };
 
-export const COMPOSITION: Content = {
-  type: 'composition',
-  skill: 'write',
-  prompt: 'Write about your weekend.',
-};
-
-export const COMPOSITION_TEXT =
-  '上个星期六天气很好，我和朋友一起去了公园。我们在湖边散步，还拍了很多照片。中午我们在一家小饭馆吃了饺子和面条。';
-
-export async function pressButtons(page: Page, ...names: string[]): Promise<void> {
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) await page.getByRole('button', { name, exact: true }).click();
 }
 
