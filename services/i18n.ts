@@ -28,7 +28,8 @@ export function resolveLanguage(...codes: (string | null | undefined)[]): Langua
 }
 
 export function getDeviceLanguage(): Language {
-  return resolveLanguage(...getLocales().map((locale) => locale.languageCode));
+  // Before Android 15, `languageCode` is the obsolete "in" for Indonesian; the tag has "id".
+  return resolveLanguage(...getLocales().map((locale) => locale.languageTag.split('-')[0]));
 }
 
 export const i18n = i18next;

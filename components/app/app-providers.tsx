@@ -14,7 +14,7 @@ import { SessionProvider } from '@/contexts/session-context';
 import { ThemeProvider } from '@/contexts/theme-context';
 import { usePreferences } from '@/hooks/use-preferences';
 import type { Device } from '@/services/device/types';
-import { applyLanguage } from '@/services/i18n';
+import { applyLanguage, resolveLanguage } from '@/services/i18n';
 import type { Session } from '@/services/session-storage';
 
 interface AppProvidersProps extends PropsWithChildren {
@@ -34,7 +34,11 @@ export function AppProviders({ device, initialSession, children }: AppProvidersP
       <SafeAreaProvider>
         <KeyboardProvider>
           <DeviceProvider device={device}>
-            <ThemeProvider scheme={scheme} isRtl={i18n.dir() === 'rtl'}>
+            <ThemeProvider
+              scheme={scheme}
+              language={resolveLanguage(i18n.language)}
+              isRtl={i18n.dir() === 'rtl'}
+            >
               <SessionProvider initialSession={initialSession}>
                 <OverlayProvider>
                   <DirectionView style={styles.fill}>

@@ -6,9 +6,10 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 
+import type { Language } from '@/constants/languages';
 import { fonts, typography, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
-import { splitScriptRuns } from '@/utils/text';
+import { splitDisplayRuns } from '@/services/script-runs';
 
 type TextAlignment = 'start' | 'center' | 'end';
 
@@ -28,9 +29,9 @@ function resolveTextAlign(align: TextAlignment, isRtl: boolean) {
   return (align === 'start') === isMirrored ? 'right' : 'left';
 }
 
-function renderScriptRuns(child: ReactNode): ReactNode {
+function renderScriptRuns(child: ReactNode, language: Language): ReactNode {
   if (typeof child !== 'string') return child;
-  return splitScriptRuns(child).map(({ text, isChinese }, index) =>
+  return splitDisplayRuns(child, language).map(({ text, isChinese }, index) =>
     isChinese ? (
       <NativeText key={index} style={styles.chinese}>
         {text}
@@ -50,8 +51,8 @@ export function Text({
   children,
   ...textProps
 }: TextProps) {
-  const { colors, isRtl } = useTheme();
-  const runs = typeof children === 'string' ? splitScriptRuns(children) : [];
+  const { colors, language, isRtl } = useTheme();
+  const runs = typeof children === 'string' ? splitDisplayRuns(children, language) : [];
   const isAllChinese = runs.length === 1 && runs[0]?.isChinese;
   return (
     <NativeText
@@ -66,7 +67,9 @@ export function Text({
         isAllChinese && styles.chinese,
       ]}
     >
-      {isAllChinese ? children : Children.map(children, renderScriptRuns)}
+      {isAllChinese
+        ? children
+        : Children.map(children, (child) => renderScriptRuns(child, language))}
     </NativeText>
   );
 }
