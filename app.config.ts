@@ -1,13 +1,26 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
 
+import permissionPrompts from './locales/permission-prompts.json';
+
 const APP_ID = 'app.tongzhuo.mobile';
 const BRAND_COLOR = '#5C94FC';
 const STORAGE_SIZE_KEY = 'AsyncStorage_db_size_in_MB';
-const MICROPHONE_TEXT = 'Tongzhuo records your voice to give feedback on your pronunciation.';
-const CAMERA_TEXT = 'Tongzhuo uses the camera to read text, scan class codes and add pictures.';
-const PHOTOS_TEXT =
-  'Tongzhuo opens the photo you choose to read its text or add it to an exercise.';
+
+/** Expo's `locales` option, which iOS reads. Android words its own permission prompts. */
+const locales = Object.fromEntries(
+  Object.entries(permissionPrompts).map(([language, prompts]) => [
+    language === 'zh' ? 'zh-Hans' : language,
+    {
+      ios: {
+        NSMicrophoneUsageDescription: prompts.microphone,
+        NSCameraUsageDescription: prompts.camera,
+        NSPhotoLibraryUsageDescription: prompts.photos,
+      },
+    },
+  ]),
+);
+const { microphone, camera, photos } = permissionPrompts.en;
 
 const config: ExpoConfig = {
   name: 'Tongzhuo',
@@ -18,9 +31,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales,
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -40,19 +55,19 @@ const config: ExpoConfig = {
     [
       'expo-audio',
       {
-        microphonePermission: MICROPHONE_TEXT,
+        microphonePermission: microphone,
         enableBackgroundPlayback: false,
         enableBackgroundRecording: false,
       },
     ],
     // `microphonePermission: false` on either plugin would strip RECORD_AUDIO from the whole app.
-    ['expo-camera', { cameraPermission: CAMERA_TEXT, microphonePermission: MICROPHONE_TEXT }],
+    ['expo-camera', { cameraPermission: camera, microphonePermission: microphone }],
     [
       'expo-image-picker',
       {
-        photosPermission: PHOTOS_TEXT,
-        cameraPermission: CAMERA_TEXT,
-        microphonePermission: MICROPHONE_TEXT,
+        photosPermission: photos,
+        cameraPermission: camera,
+        microphonePermission: microphone,
       },
     ],
   ],

@@ -1,3 +1,6 @@
+import { LANGUAGE_NAMES } from '@/constants/languages';
+
+import permissionPrompts from './permission-prompts.json';
 import { resources } from './resources';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -16,6 +19,16 @@ function listPlaceholders(text: string): string[] {
 }
 
 const english = new Map(flattenStrings(resources.en));
+
+it('has a translation for every interface language', () => {
+  expect(Object.keys(resources).sort()).toEqual(Object.keys(LANGUAGE_NAMES).sort());
+});
+
+it.each(Object.keys(LANGUAGE_NAMES))('has every permission prompt in %s', (language) => {
+  for (const name of Object.keys(permissionPrompts.en)) {
+    expect(permissionPrompts).toHaveProperty([language, name], expect.stringMatching(/\S/));
+  }
+});
 
 describe.each(Object.entries(resources))('%s', (language, namespaces) => {
   const strings = new Map(flattenStrings(namespaces));
