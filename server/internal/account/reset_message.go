@@ -23,7 +23,7 @@ var resetTexts = map[contract.Language]resetText{
 	contract.LanguageKo: {"Tongzhuo 인증 코드", "새 비밀번호를 설정하려면 %d분 안에 Tongzhuo에 이 코드를 입력하세요.", "요청하지 않았다면 이 메일을 무시하세요. 비밀번호는 바뀌지 않습니다."},
 	contract.LanguageVi: {"Mã Tongzhuo của bạn", "Nhập mã này vào Tongzhuo trong vòng %d phút để đặt mật khẩu mới:", "Nếu bạn không yêu cầu mã, hãy bỏ qua thư này. Mật khẩu của bạn không thay đổi."},
 	contract.LanguageTh: {"รหัส Tongzhuo ของคุณ", "กรอกรหัสนี้ใน Tongzhuo ภายใน %d นาทีเพื่อตั้งรหัสผ่านใหม่:", "หากคุณไม่ได้ขอรหัสนี้ โปรดเพิกเฉยต่ออีเมลนี้ รหัสผ่านของคุณจะไม่เปลี่ยนแปลง"},
-	contract.LanguageID: {"Kode Tongzhuo Anda", "Masukkan kode ini di Tongzhuo dalam %d menit untuk membuat kata sandi baru:", "Jika Anda tidak memintanya, abaikan pesan ini. Kata sandi Anda tidak berubah."},
+	contract.LanguageID: {"Kode Tongzhuo kamu", "Masukkan kode ini di Tongzhuo dalam %d menit untuk membuat kata sandi baru:", "Jika kamu tidak memintanya, abaikan pesan ini. Kata sandimu tidak berubah."},
 	contract.LanguageAr: {"رمز Tongzhuo الخاص بك", "أدخل هذا الرمز في Tongzhuo خلال %d دقيقة لاختيار كلمة مرور جديدة:", "إذا لم تطلب هذا الرمز فتجاهل هذه الرسالة. لن تتغير كلمة مرورك."},
 }
 
