@@ -10,6 +10,7 @@ import (
 	"runtime/debug"
 
 	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
 
 	"tongzhuo/server/internal/ai"
 	"tongzhuo/server/internal/apperror"
@@ -44,6 +45,10 @@ func (s *Server) writeError(c *gin.Context, err error) {
 func (s *Server) describeError(c *gin.Context, err error) (int, contract.Error) {
 	if appErr, ok := errors.AsType[*apperror.Error](err); ok {
 		return statusByKind[appErr.Kind], contract.Error{Code: appErr.Code, Message: appErr.Message, Fields: appErr.Fields, RetryAt: appErr.RetryAt}
+	}
+	if errors.Is(err, gorm.ErrForeignKeyViolated) {
+		// A row that the request had loaded was deleted before the request wrote a reference to it.
+		return s.describeError(c, apperror.NewNotFound("resource"))
 	}
 	if sizeErr, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		message := fmt.Sprintf("body must have at most %d bytes", sizeErr.Limit)

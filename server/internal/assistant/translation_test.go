@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/test/fakeprovider"
 	"tongzhuo/server/test/testapp"
 )
 
@@ -56,4 +57,14 @@ func TestTranslationHistoryIsSearchedInBothLanguages(t *testing.T) {
 		require.Len(t, found, 1, query)
 		assert.Equal(t, tea.ID, found[0].ID)
 	}
+}
+
+func TestTranslationForAnAccountDeletedMeanwhileIsNotFound(t *testing.T) {
+	app, student := startApp(t)
+	app.Provider.SetReplyFunc("translate", func(fakeprovider.Request) any {
+		student.Send("DELETE", "/account", contract.AccountDeletion{Password: testapp.Password}).RequireSuccess()
+		return `{"sourceLanguage": "en", "chinese": "茶"}`
+	})
+
+	student.Send("POST", "/ai/translate", contract.TranslationRequest{Text: "tea"}).RequireError(http.StatusNotFound, "not_found")
 }
