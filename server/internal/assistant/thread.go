@@ -10,7 +10,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tongzhuo/server/internal/ai"
 	"tongzhuo/server/internal/aiquota"
@@ -43,6 +42,8 @@ type chatThread struct {
 	Topic     contract.VoiceTopic
 	CreatedAt time.Time
 	UpdatedAt time.Time
+	// IsNew is true for a thread that is stored with its first messages.
+	IsNew bool `gorm:"-"`
 }
 
 type chatMessage struct {
@@ -87,26 +88,24 @@ func (s *Service) ListMessages(ctx context.Context, user *model.User, threadID u
 	return contract.ChatMessagePage{Items: database.MapRows(rows, s.presentMessage), NextCursor: nextCursor}, err
 }
 
-// DeleteThread deletes a user's thread with the recordings of their turns.
+// DeleteThread deletes a user's thread with the audio and the speech assessments of its turns.
 func (s *Service) DeleteThread(ctx context.Context, user *model.User, threadID uuid.UUID) error {
-	var recordings []model.File
+	var files []model.File
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		thread, err := loadThread(tx, user, threadID)
+		// The lock blocks the file of a concurrent turn, which would otherwise stay on disk.
+		thread, err := loadThread(tx.Clauses(database.ForUpdateAndReferences), user, threadID)
 		if err != nil {
 			return err
 		}
-		err = tx.Clauses(clause.Returning{}).
-			Where("id IN (SELECT audio_file_id FROM chat_messages WHERE thread_id = ? AND role = 'user')", threadID).
-			Delete(&recordings).Error
-		if err != nil {
-			return fmt.Errorf("delete recordings: %w", err)
+		if err := tx.Where("chat_thread_id = ?", threadID).Find(&files).Error; err != nil {
+			return fmt.Errorf("list files: %w", err)
 		}
 		return tx.Delete(&thread).Error
 	})
 	if err != nil {
 		return err
 	}
-	return s.Files.RemoveFromDisk(recordings)
+	return s.Files.RemoveFromDisk(files)
 }
 
 func loadThread(db *gorm.DB, user *model.User, threadID uuid.UUID) (chatThread, error) {

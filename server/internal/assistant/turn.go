@@ -112,12 +112,7 @@ func buildReply(question chatMessage) chatMessage {
 func (s *Service) storeMessages(ctx context.Context, thread chatThread, messages ...chatMessage) error {
 	thread.UpdatedAt = s.Now()
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		upsert := tx.Clauses(clause.OnConflict{
-			Columns:   []clause.Column{{Name: "id"}},
-			DoUpdates: clause.AssignmentColumns([]string{"updated_at"}),
-			Where:     clause.Where{Exprs: []clause.Expression{clause.Eq{Column: "chat_threads.user_id", Value: thread.UserID}}},
-		}).Create(&thread)
-		if err := database.RequireAffected(upsert, "thread"); err != nil {
+		if err := database.RequireAffected(writeThread(tx, thread), "thread"); err != nil {
 			return err
 		}
 		return tx.Create(&messages).Error
@@ -126,4 +121,16 @@ func (s *Service) storeMessages(ctx context.Context, thread chatThread, messages
 		return apperror.ErrIDConflict
 	}
 	return err
+}
+
+// writeThread affects no row if the thread was deleted during the turn, or its id is another user's.
+func writeThread(tx *gorm.DB, thread chatThread) *gorm.DB {
+	if !thread.IsNew {
+		return tx.Select("UpdatedAt").Updates(&thread)
+	}
+	return tx.Clauses(clause.OnConflict{
+		Columns:   []clause.Column{{Name: "id"}},
+		DoUpdates: clause.AssignmentColumns([]string{"updated_at"}),
+		Where:     clause.Where{Exprs: []clause.Expression{clause.Eq{Column: "chat_threads.user_id", Value: thread.UserID}}},
+	}).Create(&thread)
 }

@@ -66,9 +66,61 @@ func TestDeletingAVoiceThreadDeletesItsRecordings(t *testing.T) {
 	chat := startVoiceChat(t)
 	recordingURL := parseEvents(t, chat.sendTurn(recordings.Tea))[0].Message.AudioURL
 
-	chat.student.Send("DELETE", "/chat-threads/"+chat.threadID.String(), nil).RequireSuccess()
+	chat.deleteThread()
 
 	chat.student.Send("GET", recordingURL, nil).RequireError(http.StatusNotFound, "not_found")
+}
+
+func (c voiceChat) deleteThread() {
+	c.student.Send("DELETE", "/chat-threads/"+c.threadID.String(), nil).RequireSuccess()
+}
+
+func (c voiceChat) countRows(t *testing.T, table string) int64 {
+	var rowCount int64
+	require.NoError(t, c.DB.Table(table).Count(&rowCount).Error)
+	return rowCount
+}
+
+func TestDeletingAVoiceThreadDeletesTheAudioOfItsReplies(t *testing.T) {
+	chat := startVoiceChat(t)
+	replyURL := parseEvents(t, chat.sendTurn(recordings.Tea))[1].Message.AudioURL
+
+	chat.deleteThread()
+
+	chat.student.Send("GET", replyURL, nil).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestDeletingAVoiceThreadDeletesItsTranscripts(t *testing.T) {
+	chat := startVoiceChat(t)
+	chat.sendTurn(recordings.Tea).RequireSuccess()
+	require.NotZero(t, chat.countRows(t, "scored_syllables"))
+
+	chat.deleteThread()
+
+	assert.Zero(t, chat.countRows(t, "speech_assessments")+chat.countRows(t, "scored_syllables"))
+}
+
+func TestDeletingAVoiceThreadDeletesTheRecordingOfAnUnansweredTurn(t *testing.T) {
+	chat := startVoiceChat(t)
+	chat.Provider.SetReply("voice-turn", `{}`)
+	recordingURL := parseEvents(t, chat.sendTurn(recordings.Tea))[0].Message.AudioURL
+
+	chat.deleteThread()
+
+	chat.student.Send("GET", recordingURL, nil).RequireError(http.StatusNotFound, "not_found")
+}
+
+func TestVoiceThreadDeletedDuringATurnStaysDeleted(t *testing.T) {
+	chat := startVoiceChat(t)
+	chat.Provider.SetReplyFunc("voice-turn", func(fakeprovider.Request) any {
+		chat.deleteThread()
+		return `{"reply": "好。", "translation": "Good."}`
+	})
+
+	events := parseEvents(t, chat.sendTurn(recordings.Tea))
+
+	assert.Equal(t, "not_found", events[1].Failure.Code)
+	assert.Zero(t, chat.countRows(t, "chat_threads"))
 }
 
 // BenchmarkVoiceTurn sends 5 s of speech to a server whose provider answers at once.

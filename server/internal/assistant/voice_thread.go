@@ -22,18 +22,21 @@ var openingLines = map[contract.VoiceTopic]string{
 // StartVoiceThread creates a thread that holds the topic's opening line.
 func (s *Service) StartVoiceThread(ctx context.Context, user *model.User, topic contract.VoiceTopic) (contract.ChatThread, error) {
 	now := s.Now()
-	thread := chatThread{ID: uuid.New(), UserID: user.ID, Mode: contract.ChatModeVoice, Title: openingLines[topic], Topic: topic, CreatedAt: now, UpdatedAt: now}
+	thread := chatThread{
+		ID: uuid.New(), UserID: user.ID, Mode: contract.ChatModeVoice, Title: openingLines[topic], Topic: topic,
+		CreatedAt: now, UpdatedAt: now, IsNew: true,
+	}
 	opening := chatMessage{ID: uuid.New(), ThreadID: thread.ID, Role: contract.ChatMessageRoleAi, Text: thread.Title, CreatedAt: now}
-	opening.AudioFileID = s.synthesizeReply(ctx, user, opening.Text)
+	opening.AudioFileID = s.obtainAudio(ctx, func() (contract.StoredFile, error) { return s.Synthesis.Synthesize(ctx, user.ID, opening.Text) })
 	return presentThread(thread), s.storeMessages(ctx, thread, opening)
 }
 
-// synthesizeReply returns nil when there is no audio, and the app then uses the device voice.
-func (s *Service) synthesizeReply(ctx context.Context, user *model.User, text string) *uuid.UUID {
+// obtainAudio returns nil when there is no audio, and the app then uses the device voice.
+func (s *Service) obtainAudio(ctx context.Context, synthesize func() (contract.StoredFile, error)) *uuid.UUID {
 	if !s.Provider.CanSynthesize() {
 		return nil
 	}
-	file, err := s.Synthesis.Synthesize(ctx, user.ID, text)
+	file, err := synthesize()
 	if err != nil {
 		s.Logger.WarnContext(ctx, "synthesize voice reply", "error", err)
 		return nil

@@ -70,7 +70,7 @@ func (s *Service) SendVoiceTurn(ctx context.Context, user *model.User, turn Voic
 
 // scoreTurn transcribes, scores and keeps a recording.
 func (s *Service) scoreTurn(ctx context.Context, user *model.User, turn VoiceTurn) (chatMessage, error) {
-	request := pronunciation.Request{Mode: contract.SpeakingModeFree, WAV: turn.WAV}
+	request := pronunciation.Request{ChatThreadID: turn.ThreadID, Mode: contract.SpeakingModeFree, WAV: turn.WAV}
 	if !user.IsTeacher() {
 		request.LearnerID = user.ID
 	}
@@ -78,7 +78,7 @@ func (s *Service) scoreTurn(ctx context.Context, user *model.User, turn VoiceTur
 	if err != nil {
 		return chatMessage{}, err
 	}
-	recording, err := s.Files.SaveUpload(ctx, user.ID, turn.MessageID, contract.FileKindAudio, turn.WAV)
+	recording, err := s.Files.SaveRecording(ctx, model.File{ID: turn.MessageID, OwnerID: &user.ID, ChatThreadID: &turn.ThreadID}, turn.WAV)
 	return chatMessage{
 		ID: turn.MessageID, ThreadID: turn.ThreadID, Role: contract.ChatMessageRoleUser,
 		Text: result.Text, AudioFileID: &recording.ID, Corrections: &result, CreatedAt: s.Now(),
@@ -97,6 +97,8 @@ func (s *Service) requestVoiceReply(ctx context.Context, user *model.User, threa
 	}
 	message := buildReply(spoken)
 	message.Text, message.Translation = reply.Reply, reply.Translation
-	message.AudioFileID = s.synthesizeReply(ctx, user, reply.Reply)
+	message.AudioFileID = s.obtainAudio(ctx, func() (contract.StoredFile, error) {
+		return s.Synthesis.SynthesizeForThread(ctx, user.ID, thread.ID, reply.Reply)
+	})
 	return message, nil
 }

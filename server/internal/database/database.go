@@ -25,6 +25,9 @@ import (
 // NO KEY leaves other transactions free to insert rows that refer to them.
 var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: clause.CurrentTable}}
 
+// ForUpdateAndReferences is ForUpdate that also blocks the insertion of rows that refer to the locked ones.
+var ForUpdateAndReferences = clause.Locking{Strength: clause.LockingStrengthUpdate, Table: clause.Table{Name: clause.CurrentTable}}
+
 // Open connects to url with a pool of poolSize connections. GORM takes timestamps from now.
 func Open(url string, poolSize int, now func() time.Time) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.Open(url), &gorm.Config{

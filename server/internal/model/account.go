@@ -36,9 +36,11 @@ type Session struct {
 
 // File is a stored photo or recording.
 type File struct {
-	ID         uuid.UUID
-	OwnerID    *uuid.UUID
-	Kind       contract.FileKind
-	DurationMs int
-	CreatedAt  time.Time
+	ID      uuid.UUID
+	OwnerID *uuid.UUID
+	// ChatThreadID is set for the audio of a voice turn, which is deleted with its thread.
+	ChatThreadID *uuid.UUID
+	Kind         contract.FileKind
+	DurationMs   int
+	CreatedAt    time.Time
 }

@@ -15,12 +15,13 @@ import (
 )
 
 type assessment struct {
-	ID          uuid.UUID
-	UserID      uuid.UUID
-	Fingerprint []byte
-	Mode        contract.SpeakingMode
-	Result      contract.SpeechResult `gorm:"serializer:json"`
-	CreatedAt   time.Time
+	ID           uuid.UUID
+	UserID       uuid.UUID
+	ChatThreadID *uuid.UUID
+	Fingerprint  []byte
+	Mode         contract.SpeakingMode
+	Result       contract.SpeechResult `gorm:"serializer:json"`
+	CreatedAt    time.Time
 }
 
 func (assessment) TableName() string { return "speech_assessments" }

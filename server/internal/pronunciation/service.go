@@ -30,7 +30,9 @@ var assessmentRule = ratelimit.Rule{Name: "speech", Count: 40, Period: time.Minu
 type Request struct {
 	// LearnerID is uuid.Nil when nothing is to be stored, as in a teacher's preview.
 	LearnerID uuid.UUID
-	Mode      contract.SpeakingMode
+	// ChatThreadID is the voice thread with which the stored result is deleted, or uuid.Nil.
+	ChatThreadID uuid.UUID
+	Mode         contract.SpeakingMode
 	// Text is the text to say. Free mode ignores it.
 	Text string
 	// Readings overrides the pinyin of Text by code point index.
@@ -104,7 +106,10 @@ func (s *Service) Assess(ctx context.Context, request Request) (contract.SpeechR
 	if request.LearnerID == uuid.Nil {
 		return result, nil
 	}
-	row := assessment{ID: uuid.New(), UserID: request.LearnerID, Fingerprint: fingerprint, Mode: request.Mode, Result: result}
+	row := assessment{
+		ID: uuid.New(), UserID: request.LearnerID, ChatThreadID: model.ToNullable(request.ChatThreadID),
+		Fingerprint: fingerprint, Mode: request.Mode, Result: result,
+	}
 	return result, s.saveAssessment(ctx, row, profile)
 }
 

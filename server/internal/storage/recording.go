@@ -30,9 +30,3 @@ func DecodeRecording(data []byte) (speech.Audio, error) {
 	}
 	return audio, nil
 }
-
-// measureRecording returns the duration of a valid recording in milliseconds.
-func measureRecording(data []byte) (int, error) {
-	audio, err := DecodeRecording(data)
-	return int(audio.Duration().Milliseconds()), err
-}

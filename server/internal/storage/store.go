@@ -47,16 +47,24 @@ func (s *Store) Directory() string { return s.directory }
 // SaveUpload validates and stores a user's file. Saving the same id again changes nothing.
 func (s *Store) SaveUpload(ctx context.Context, ownerID, id uuid.UUID, kind contract.FileKind, data []byte) (contract.StoredFile, error) {
 	file := model.File{ID: id, OwnerID: &ownerID, Kind: kind}
-	var err error
-	if kind == contract.FileKindImage {
-		data, err = reencodeImage(ctx, data)
-	} else {
-		file.DurationMs, err = measureRecording(data)
+	if kind == contract.FileKindAudio {
+		return s.SaveRecording(ctx, file, data)
 	}
+	image, err := reencodeImage(ctx, data)
 	if err != nil {
 		return contract.StoredFile{}, err
 	}
-	return s.Save(ctx, file, data)
+	return s.Save(ctx, file, image)
+}
+
+// SaveRecording validates and stores wav as file, whose kind and duration it sets.
+func (s *Store) SaveRecording(ctx context.Context, file model.File, wav []byte) (contract.StoredFile, error) {
+	audio, err := DecodeRecording(wav)
+	if err != nil {
+		return contract.StoredFile{}, err
+	}
+	file.Kind, file.DurationMs = contract.FileKindAudio, int(audio.Duration().Milliseconds())
+	return s.Save(ctx, file, wav)
 }
 
 // Save stores data, which the caller has validated: JPEG for an image, WAV for audio.

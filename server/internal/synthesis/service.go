@@ -60,6 +60,15 @@ func (s *Service) Synthesize(ctx context.Context, userID uuid.UUID, text string)
 	return s.loadOrCreate(ctx, userID, text, func(text string) (speech.Audio, error) { return s.requestAudio(ctx, text) })
 }
 
+// SynthesizeForThread returns a file that speaks text and is deleted with a voice thread, so it is not cached.
+func (s *Service) SynthesizeForThread(ctx context.Context, userID, threadID uuid.UUID, text string) (contract.StoredFile, error) {
+	audio, err := s.requestAudio(ctx, text)
+	if err != nil {
+		return contract.StoredFile{}, err
+	}
+	return s.saveAudio(ctx, model.File{OwnerID: &userID, ChatThreadID: &threadID}, audio)
+}
+
 func (s *Service) loadOrCreate(ctx context.Context, userID uuid.UUID, text string, create func(string) (speech.Audio, error)) (contract.StoredFile, error) {
 	if !s.provider.CanSynthesize() {
 		return contract.StoredFile{}, ErrUnavailable
@@ -82,17 +91,21 @@ func (s *Service) loadOrCreate(ctx context.Context, userID uuid.UUID, text strin
 	if err != nil {
 		return contract.StoredFile{}, err
 	}
-	// Providers stream WAV with placeholder sizes in the header, which players cannot seek in.
-	file := model.File{ID: uuid.New(), OwnerID: &userID, Kind: contract.FileKindAudio, DurationMs: int(audio.Duration().Milliseconds())}
-	stored, err := s.files.Save(ctx, file, speech.EncodeWAV(audio))
+	stored, err := s.saveAudio(ctx, model.File{OwnerID: &userID}, audio)
 	if err != nil {
 		return contract.StoredFile{}, err
 	}
-	row := synthesizedText{UserID: userID, Fingerprint: fingerprint[:], FileID: file.ID}
+	row := synthesizedText{UserID: userID, Fingerprint: fingerprint[:], FileID: stored.ID}
 	if err := db.Clauses(clause.OnConflict{DoNothing: true}).Create(&row).Error; err != nil {
 		return contract.StoredFile{}, fmt.Errorf("cache synthesized audio: %w", err)
 	}
 	return stored, nil
+}
+
+func (s *Service) saveAudio(ctx context.Context, file model.File, audio speech.Audio) (contract.StoredFile, error) {
+	file.ID, file.Kind, file.DurationMs = uuid.New(), contract.FileKindAudio, int(audio.Duration().Milliseconds())
+	// Providers stream WAV with placeholder sizes in the header, which players cannot seek in.
+	return s.files.Save(ctx, file, speech.EncodeWAV(audio))
 }
 
 func (s *Service) requestAudio(ctx context.Context, text string) (speech.Audio, error) {
