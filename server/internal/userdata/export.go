@@ -37,7 +37,9 @@ var explicitQueries = map[string]string{
 		UNION SELECT * FROM exercises WHERE assignment_id IN (SELECT assignment_id FROM submissions WHERE student_id = @user)
 		UNION SELECT * FROM exercises WHERE assignment_id IN (
 			SELECT assignments.id FROM assignments JOIN classes ON classes.id = class_id WHERE teacher_id = @user)`,
-	"answers": `SELECT * FROM answers WHERE submission_id IN (
+	// The findings column names the right option of a wrong answer.
+	"answers": `SELECT id, submission_id, exercise_id, response, audio_file_id, auto_score, feedback, state, updated_at
+		FROM answers WHERE submission_id IN (
 		SELECT id FROM submissions WHERE student_id = @user AND NOT (kind = 'placement' AND state = 'in_progress'))`,
 }
 

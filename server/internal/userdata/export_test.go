@@ -83,3 +83,16 @@ func TestExportWithholdsPlacementItems(t *testing.T) {
 
 	assert.NotContains(t, downloadExportText(t, student), "optionIndex")
 }
+
+func TestExportWithholdsTheRightOptionOfAMissedPlacementItem(t *testing.T) {
+	app := testapp.Start(t)
+	student, content, id := app.CreateStudent(), testapp.BuildChoice(), uuid.New()
+	content.ReferenceText, content.Options = "", []string{"咖啡", "茶"}
+	require.NoError(t, app.Services.Submissions.CreateOwnSet(app.DB, submission.OwnSet{
+		ID: id, StudentID: student.ID, Kind: contract.SubmissionKindPlacement, Exercises: []contract.ExerciseContent{content},
+	}))
+	student.SendAnswer(id, student.GetSubmission(id).Exercises[0].ID, testapp.ChooseOption(1)).RequireSuccess()
+	student.Submit(id)
+
+	assert.NotContains(t, downloadExport(t, student)["data/answers.json"], "咖啡")
+}
