@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
@@ -26,9 +25,8 @@ func (s *Service) CorrectKey(
 	var studentIDs []uuid.UUID
 	var changed []Record
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		// The full lock also holds back new submissions, whose answers would be scored with the old key.
-		fullLock := clause.Locking{Strength: clause.LockingStrengthUpdate, Table: clause.Table{Name: clause.CurrentTable}}
-		if assignment, err = LoadAssignment(tx.Clauses(fullLock), teacher, assignmentID); err != nil {
+		// The lock also holds back new submissions, whose answers would be scored with the old key.
+		if assignment, err = LoadAssignment(tx.Clauses(database.ForUpdateAndReferences), teacher, assignmentID); err != nil {
 			return err
 		}
 		row, err := database.TakeOne[model.Exercise](tx.Where("id = ? AND assignment_id = ?", exerciseID, assignmentID), "exercise")

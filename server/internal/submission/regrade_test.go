@@ -3,8 +3,10 @@ package submission_test
 import (
 	"fmt"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/test/testapp"
@@ -70,4 +72,26 @@ func TestKeyMustUseEveryWord(t *testing.T) {
 	homework := testapp.Start(t).CreateHomework(testapp.BuildOrder(contract.WordOrder{"我", "明天", "去"}))
 
 	correctKey(homework, contract.KeyCorrection{Response: contract.AnswerResponse{Words: []string{"我", "去"}}}).RequireFieldError("response.words", "invalid")
+}
+
+func TestReopenDuringARegradeDoesNotDeadlock(t *testing.T) {
+	app := testapp.Start(t)
+	homework := app.CreateHomework(testapp.BuildChoice())
+	id := homework.HandIn(testapp.ChooseOption(0)).Submission.ID
+	regrade := app.DB.Begin()
+	defer regrade.Rollback()
+	require.NoError(t, regrade.Exec("SELECT FROM assignments FOR UPDATE").Error)
+	reopened := make(chan testapp.Response, 1)
+	go func() { reopened <- homework.Teacher.Send("POST", buildPath(id, "reopen"), nil) }()
+	require.Eventually(t, func() bool {
+		var isBlocking bool
+		regrade.Raw("SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))").Find(&isBlocking)
+		return isBlocking
+	}, time.Minute, 10*time.Millisecond)
+
+	err := regrade.Exec("SELECT FROM submissions FOR UPDATE NOWAIT").Error
+
+	regrade.Rollback()
+	assert.NoError(t, err)
+	(<-reopened).RequireSuccess()
 }

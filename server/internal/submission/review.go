@@ -75,15 +75,16 @@ func (s *Service) Review(ctx context.Context, teacher *model.User, id uuid.UUID,
 
 // ReturnMarked returns every marked submission of an assignment with its automatic total.
 func (s *Service) ReturnMarked(ctx context.Context, teacher *model.User, assignmentID uuid.UUID) (contract.ReturnedCount, error) {
-	db := s.db.WithContext(ctx)
-	assignment, err := LoadAssignment(db, teacher, assignmentID)
-	if err != nil {
-		return contract.ReturnedCount{}, err
-	}
+	var assignment model.Assignment
 	var returned []model.Submission
-	err = db.Model(&returned).Clauses(clause.Returning{}).
-		Where("assignment_id = ? AND state = ? AND NOT is_superseded", assignmentID, contract.SubmissionStateMarked).
-		Update("state", contract.SubmissionStateReturned).Error
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if assignment, err = lockAssignment(tx, teacher, assignmentID); err != nil {
+			return err
+		}
+		return tx.Model(&returned).Clauses(clause.Returning{}).
+			Where("assignment_id = ? AND state = ? AND NOT is_superseded", assignmentID, contract.SubmissionStateMarked).
+			Update("state", contract.SubmissionStateReturned).Error
+	})
 	if err != nil {
 		return contract.ReturnedCount{}, fmt.Errorf("return submissions: %w", err)
 	}
@@ -97,8 +98,14 @@ func (s *Service) ReturnMarked(ctx context.Context, teacher *model.User, assignm
 func (s *Service) Reopen(ctx context.Context, teacher *model.User, id uuid.UUID) (contract.Submission, error) {
 	var current *Record
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		record, err := lockVisible(tx, teacher, id)
+		record, err := LoadVisible(tx, teacher, id)
 		if err != nil {
+			return err
+		}
+		if _, err := lockAssignment(tx, teacher, *record.AssignmentID); err != nil {
+			return err
+		}
+		if record, err = lockVisible(tx, teacher, id); err != nil {
 			return err
 		}
 		if !record.IsSuperseded {
@@ -126,4 +133,9 @@ func (s *Service) supersede(tx *gorm.DB, record Record) error {
 	next := newAttempt(uuid.New(), record.StudentID, record.Kind, s.now())
 	next.AssignmentID, next.AttemptNumber = record.AssignmentID, record.AttemptNumber+1
 	return tx.Create(&next).Error
+}
+
+// lockAssignment must precede the lock of a submission, which is the order in which CorrectKey takes them.
+func lockAssignment(tx *gorm.DB, teacher *model.User, id uuid.UUID) (model.Assignment, error) {
+	return LoadAssignment(tx.Clauses(database.ForUpdate), teacher, id)
 }
