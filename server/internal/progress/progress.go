@@ -4,6 +4,7 @@ package progress
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -51,18 +52,19 @@ func (s *Service) GetProgress(ctx context.Context, student *model.User) (contrac
 	if err != nil {
 		return contract.StudyProgress{}, fmt.Errorf("load time zone: %w", err)
 	}
-	var finishTimes []time.Time
-	err = s.db.WithContext(ctx).Raw(`
-		SELECT finished_at FROM submissions WHERE student_id = ? AND finished_at IS NOT NULL
-		UNION ALL SELECT reviewed_at FROM review_times WHERE user_id = ?`, student.ID, student.ID).Find(&finishTimes).Error
-	if err != nil {
+	db := s.db.WithContext(ctx)
+	var finishTimes, reviewTimes []time.Time
+	if err := db.Table("submissions").Where("student_id = ? AND finished_at IS NOT NULL", student.ID).Pluck("finished_at", &finishTimes).Error; err != nil {
 		return contract.StudyProgress{}, fmt.Errorf("list finish times: %w", err)
+	}
+	if err := db.Table("review_times").Where("user_id = ?", student.ID).Pluck("reviewed_at", &reviewTimes).Error; err != nil {
+		return contract.StudyProgress{}, fmt.Errorf("list review times: %w", err)
 	}
 	trends, err := s.listTrends(ctx, student.ID)
 	if err != nil {
 		return contract.StudyProgress{}, err
 	}
-	days, today := buildCalendar(finishTimes, zone), toLocalDate(s.now(), zone)
+	days, today := buildCalendar(slices.Concat(finishTimes, reviewTimes), zone), toLocalDate(s.now(), zone)
 	return contract.StudyProgress{
 		StreakDays: days.countStreak(today), LongestStreakDays: days.countLongestStreak(),
 		FinishedCount: len(finishTimes), Week: days.listWeek(today), Trends: trends,

@@ -3,6 +3,7 @@ package progress_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"tongzhuo/server/internal/contract"
@@ -50,4 +51,14 @@ func TestResultsArePagedNewestFirst(t *testing.T) {
 	second := testapp.Call[contract.ResultPage](homework.Student, "GET", "/me/results?limit=1&cursor="+first.NextCursor, nil)
 
 	assert.Equal(t, []any{newer.Submission.ID, older.Submission.ID, ""}, []any{first.Items[0].ID, second.Items[0].ID, second.NextCursor})
+}
+
+func TestCardReviewIsNotCountedAsAResult(t *testing.T) {
+	app := testapp.Start(t)
+	student := app.CreateStudent()
+	schedule := contract.CardSchedule{DueAt: app.Now(), LastReviewAt: app.Now(), Difficulty: 5, ReviewCount: 1}
+
+	student.Send("PUT", "/review-cards/"+uuid.NewString()+"/schedule", schedule).RequireSuccess()
+
+	assert.Zero(t, getProgress(student).FinishedCount)
 }
