@@ -105,7 +105,9 @@ func (s *Service) UpdateProfile(ctx context.Context, user *model.User, update co
 	if err := applyProfileUpdate(&updated, update); err != nil {
 		return contract.Profile{}, err
 	}
-	if err := s.db.WithContext(ctx).Select("DisplayName", "UILanguage", "TimeZone").Updates(&updated).Error; err != nil {
+	// GORM skips zero fields, so concurrent updates of different fields both take effect.
+	changes := model.User{ID: user.ID, DisplayName: strings.TrimSpace(update.DisplayName), UILanguage: update.UILanguage, TimeZone: update.TimeZone}
+	if err := s.db.WithContext(ctx).Updates(&changes).Error; err != nil {
 		return contract.Profile{}, fmt.Errorf("update profile: %w", err)
 	}
 	return PresentProfile(&updated), nil

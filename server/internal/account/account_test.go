@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/test/testapp"
@@ -106,4 +107,21 @@ func TestUpdateProfileKeepsTheFieldsThatAreNotGiven(t *testing.T) {
 	profile := testapp.Call[contract.Profile](student, "GET", "/me", nil)
 	assert.Equal(t, contract.LanguageDe, profile.UILanguage)
 	assert.Equal(t, student.DisplayName, profile.DisplayName)
+}
+
+func TestUpdateProfileKeepsAConcurrentChangeToAnotherField(t *testing.T) {
+	app := testapp.Start(t)
+	student := app.CreateStudent()
+	staleUser, _, err := app.Services.Accounts.Authenticate(t.Context(), student.Token)
+	require.NoError(t, err)
+	student.Send("PATCH", "/me", contract.ProfileUpdate{UILanguage: contract.LanguageDe}).RequireSuccess()
+
+	_, err = app.Services.Accounts.UpdateProfile(t.Context(), staleUser, contract.ProfileUpdate{TimeZone: "Asia/Shanghai"})
+
+	require.NoError(t, err)
+	assert.Equal(t, contract.LanguageDe, testapp.Call[contract.Profile](student, "GET", "/me", nil).UILanguage)
+}
+
+func TestUpdateProfileAcceptsAnEmptyUpdate(t *testing.T) {
+	testapp.Start(t).CreateStudent().Send("PATCH", "/me", contract.ProfileUpdate{}).RequireSuccess()
 }
