@@ -18,6 +18,9 @@ import (
 	"tongzhuo/server/internal/submission"
 )
 
+// MaxExercises is the size limit of an assignment.
+const MaxExercises = 100
+
 var errAlreadyPublished = apperror.New(apperror.KindConflict, "assignment_published", "a published assignment keeps its class and exercises and cannot be deleted")
 
 // CreateAssignment creates a draft.

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tongzhuo/server/internal/authoring"
+	"tongzhuo/server/internal/chinese"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/test/fakeprovider"
 	"tongzhuo/server/test/testapp"
@@ -214,4 +215,13 @@ func TestSendWordsGivesStudentsTheTeachersMeanings(t *testing.T) {
 	var meaning string
 	require.NoError(t, s.DB.Table("saved_words").Where("user_id = ? AND text = ?", student.ID, "苹果").Pluck("meaning", &meaning).Error)
 	assert.Equal(t, "Apfel", meaning)
+}
+
+func TestWordDraftThatWouldExceedTheExerciseLimitIsRefused(t *testing.T) {
+	var words []contract.ListedWord
+	for index, entry := range chinese.ListCommonEntries(200) {
+		words = append(words, contract.ListedWord{Text: entry.Simplified, Meaning: []string{"noun", "verb"}[index%2]})
+	}
+
+	startSchool(t).sendWordDraft(words).RequireFieldError("words", "too_long")
 }

@@ -14,6 +14,7 @@ import (
 	"tongzhuo/server/internal/ai"
 	"tongzhuo/server/internal/aiquota"
 	"tongzhuo/server/internal/apperror"
+	"tongzhuo/server/internal/assignment"
 	"tongzhuo/server/internal/chinese"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
@@ -46,6 +47,11 @@ func (s *Service) CreateWordDraft(ctx context.Context, teacher *model.User, clas
 		words[index] = word
 	}
 	contents := BuildWordExercises(words, rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64())))
+	// Words with a meaning in common cannot share a matching exercise, so each needs one of its own.
+	if len(contents) > assignment.MaxExercises {
+		return contract.AssignmentDetail{}, apperror.NewInvalidField("words", apperror.FieldTooLong,
+			"must make at most %d exercises; too many words have the same meaning", assignment.MaxExercises)
+	}
 	source := assignmentSource{Kind: contract.AssignmentSourceKindWords, Words: database.MapRows(words, presentWord)}
 	return s.createGeneratedDraft(ctx, teacher, contract.AssignmentInput{ClassID: classID, Title: input.Title, DueAt: input.DueAt}, contents, source)
 }
