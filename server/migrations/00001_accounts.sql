@@ -21,7 +21,7 @@ CREATE INDEX sessions_user ON sessions (user_id);
 
 CREATE TABLE files (
     id          uuid PRIMARY KEY,
-    -- NULL for audio that the server synthesizes and shares between users.
+    -- NULL for a file of a published exercise whose teacher has deleted the account.
     owner_id    uuid REFERENCES users ON DELETE CASCADE,
     kind        text NOT NULL CHECK (kind IN ('image', 'audio')),
     duration_ms integer NOT NULL CHECK (duration_ms >= 0),

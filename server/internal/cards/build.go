@@ -37,6 +37,10 @@ func newCard(kind contract.CardKind, identity any, content contract.ExerciseCont
 // buildMistakeCards returns the cards of one scored answer.
 func buildMistakeCards(content contract.ExerciseContent, answer model.Answer) []reviewCard {
 	if exercise.IsObjective(content.Type) && answer.Response.Skipped == "" && *answer.AutoScore < exercise.MaxScore {
+		// A teacher's recording is deleted with the account, which can leave nothing to listen to.
+		if content.Skill == contract.SkillListen && content.AudioText == "" && content.PromptAudioID == uuid.Nil {
+			return nil
+		}
 		card := newCard(contract.CardKindExercise, content, content)
 		card.Mistake = answer.Response
 		return []reviewCard{card}

@@ -153,3 +153,12 @@ func TestReviewExtendsTheStreak(t *testing.T) {
 
 	assert.Equal(t, 2, testapp.Call[contract.StudyProgress](homework.Student, "GET", "/me/progress", nil).StreakDays)
 }
+
+func TestListeningExerciseWithoutAudioMakesNoCard(t *testing.T) {
+	content := testapp.BuildChoice()
+	content.Skill = contract.SkillListen
+	homework := testapp.Start(t).CreateHomework(content)
+	homework.HandIn(testapp.ChooseOption(1))
+
+	assert.Empty(t, listCards(homework.Student))
+}

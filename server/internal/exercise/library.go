@@ -105,14 +105,19 @@ func BuildLibraryRow(db *gorm.DB, teacher *model.User, input contract.ExerciseCo
 	if err != nil {
 		return model.Exercise{}, err
 	}
+	if err := storage.RequireUsable(db, teacher.ID, ListFiles(content)...); err != nil {
+		return model.Exercise{}, err
+	}
+	searchText := strings.ToLower(strings.Join(ListTexts(content), "\n"))
+	return model.Exercise{ID: uuid.New(), OwnerID: &teacher.ID, Content: content, SearchText: searchText}, nil
+}
+
+// ListFiles returns each field of content that can name a file. An unused field has a zero ID.
+func ListFiles(content contract.ExerciseContent) []storage.Reference {
 	references := []storage.Reference{{Field: "promptAudioId", ID: content.PromptAudioID, Kind: contract.FileKindAudio}}
 	for index, pair := range content.Pairs {
 		field := fmt.Sprintf("pairs.%d.leftImageId", index)
 		references = append(references, storage.Reference{Field: field, ID: pair.LeftImageID, Kind: contract.FileKindImage})
 	}
-	if err := storage.RequireUsable(db, teacher.ID, references...); err != nil {
-		return model.Exercise{}, err
-	}
-	searchText := strings.ToLower(strings.Join(ListTexts(content), "\n"))
-	return model.Exercise{ID: uuid.New(), OwnerID: &teacher.ID, Content: content, SearchText: searchText}, nil
+	return references
 }

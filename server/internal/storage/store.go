@@ -121,14 +121,14 @@ type Reference struct {
 }
 
 // RequireUsable returns a field error unless each referenced file has the expected kind and is
-// the user's own or shared. A reference with a zero ID is ignored. It restarts the grace period
+// the user's own. A reference with a zero ID is ignored. It restarts the grace period
 // of each file, so the clean-up cannot delete one that the caller is about to refer to.
 func RequireUsable(db *gorm.DB, userID uuid.UUID, references ...Reference) error {
 	for _, reference := range references {
 		if reference.ID == uuid.Nil {
 			continue
 		}
-		result := db.Exec("UPDATE files SET unreferenced_since = NULL WHERE id = ? AND kind = ? AND (owner_id = ? OR owner_id IS NULL)",
+		result := db.Exec("UPDATE files SET unreferenced_since = NULL WHERE id = ? AND kind = ? AND owner_id = ?",
 			reference.ID, reference.Kind, userID)
 		if result.Error != nil {
 			return fmt.Errorf("claim file %s: %w", reference.ID, result.Error)

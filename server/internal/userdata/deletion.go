@@ -8,12 +8,12 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tongzhuo/server/internal/account"
 	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/database"
+	"tongzhuo/server/internal/exercise"
 	"tongzhuo/server/internal/model"
 	"tongzhuo/server/internal/ratelimit"
 	"tongzhuo/server/internal/storage"
@@ -32,7 +32,8 @@ func NewService(db *gorm.DB, accounts *account.Service, files *storage.Store, li
 	return &Service{db: db, accounts: accounts, files: files, limiter: limiter}
 }
 
-// DeleteAccount removes user, every row that cascades from it, and its files.
+// DeleteAccount removes user, every row that cascades from it, and its files. The pictures and
+// synthesized audio of a teacher's published exercises stay, as part of the students' results.
 func (s *Service) DeleteAccount(ctx context.Context, user *model.User, password string) error {
 	if err := s.accounts.ConfirmPassword(ctx, user, "password", password); err != nil {
 		return err
@@ -40,18 +41,21 @@ func (s *Service) DeleteAccount(ctx context.Context, user *model.User, password 
 	// Once files leave the disk, a dropped connection must not roll the rows back.
 	return s.db.WithContext(context.WithoutCancel(ctx)).Transaction(func(tx *gorm.DB) error {
 		// The lock blocks a concurrent upload, whose file would otherwise stay on disk.
-		if _, err := database.TakeOne[model.User](tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).Where("id = ?", user.ID), "account"); err != nil {
+		if _, err := database.TakeOne[model.User](tx.Clauses(database.ForUpdateAndReferences).Where("id = ?", user.ID), "account"); err != nil {
 			return err
-		}
-		var files []model.File
-		if err := tx.Where("owner_id = ?", user.ID).Find(&files).Error; err != nil {
-			return fmt.Errorf("list files: %w", err)
 		}
 		if err := retireClasses(tx, user); err != nil {
 			return fmt.Errorf("close classes: %w", err)
 		}
-		if err := detachFiles(tx, user, files); err != nil {
-			return fmt.Errorf("detach files: %w", err)
+		if err := detachRecordings(tx, user); err != nil {
+			return fmt.Errorf("detach recordings: %w", err)
+		}
+		if err := disownPublishedFiles(tx, user); err != nil {
+			return fmt.Errorf("disown published files: %w", err)
+		}
+		var files []model.File
+		if err := tx.Where("owner_id = ?", user.ID).Find(&files).Error; err != nil {
+			return fmt.Errorf("list files: %w", err)
 		}
 		if err := tx.Delete(&model.User{}, "id = ?", user.ID).Error; err != nil {
 			return fmt.Errorf("delete user: %w", err)
@@ -86,32 +90,40 @@ func retireClasses(tx *gorm.DB, teacher *model.User) error {
 		classIDs).Error
 }
 
-// detachFiles removes a teacher's photos and recordings from the published exercises that stay
-// behind, so that the students' results link to no missing file.
-func detachFiles(tx *gorm.DB, teacher *model.User, files []model.File) error {
-	var exercises []model.Exercise
-	err := tx.Where("assignment_id IN (SELECT assignments.id FROM assignments JOIN classes ON classes.id = class_id WHERE teacher_id = ?)",
-		teacher.ID).Find(&exercises).Error
+// selectPublishedExercises starts a query on the frozen exercises of a teacher's classes.
+func selectPublishedExercises(tx *gorm.DB, teacher *model.User) *gorm.DB {
+	return tx.Model(&model.Exercise{}).
+		Where("assignment_id IN (SELECT assignments.id FROM assignments JOIN classes ON classes.id = class_id WHERE teacher_id = ?)", teacher.ID)
+}
+
+// detachRecordings removes the teacher's own voice from published exercises, and deletes the review
+// cards that play it.
+func detachRecordings(tx *gorm.DB, teacher *model.User) error {
+	selectRecorded := func() *gorm.DB {
+		return selectPublishedExercises(tx, teacher).
+			Where("(content ->> 'promptAudioId')::uuid IN (SELECT id FROM files WHERE owner_id = ? EXCEPT SELECT file_id FROM synthesized_texts WHERE user_id = ?)",
+				teacher.ID, teacher.ID)
+	}
+	err := tx.Exec("DELETE FROM review_cards WHERE kind = ? AND answer_id IN (SELECT id FROM answers WHERE exercise_id IN (?))",
+		contract.CardKindExercise, selectRecorded().Select("id")).Error
 	if err != nil {
 		return err
 	}
-	for _, exercise := range exercises {
-		references := []*uuid.UUID{&exercise.Content.PromptAudioID}
-		for index := range exercise.Content.Pairs {
-			references = append(references, &exercise.Content.Pairs[index].LeftImageID)
-		}
-		isChanged := false
-		for _, reference := range references {
-			if slices.ContainsFunc(files, func(file model.File) bool { return file.ID == *reference }) {
-				*reference, isChanged = uuid.Nil, true
-			}
-		}
-		if !isChanged {
-			continue
-		}
-		if err := tx.Select("Content").Updates(&exercise).Error; err != nil {
-			return err
+	return selectRecorded().Update("content", gorm.Expr("content - 'promptAudioId'")).Error
+}
+
+// disownPublishedFiles keeps the files of published exercises out of the deletion.
+func disownPublishedFiles(tx *gorm.DB, teacher *model.User) error {
+	var exercises []model.Exercise
+	if err := selectPublishedExercises(tx, teacher).Find(&exercises).Error; err != nil {
+		return err
+	}
+	var fileIDs []uuid.UUID
+	for _, row := range exercises {
+		for _, reference := range exercise.ListFiles(row.Content) {
+			fileIDs = append(fileIDs, reference.ID)
 		}
 	}
-	return nil
+	fileIDs = slices.DeleteFunc(fileIDs, func(id uuid.UUID) bool { return id == uuid.Nil })
+	return tx.Model(&model.File{}).Where("id IN ?", fileIDs).Update("owner_id", nil).Error
 }

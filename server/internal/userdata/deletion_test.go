@@ -89,17 +89,18 @@ func TestDeletionLeavesNothingOfATeacher(t *testing.T) {
 	app := testapp.Start(t)
 	homework := app.CreateHomework(testapp.BuildChoice())
 	teacher, match := homework.Teacher, testapp.BuildMatch()
-	match.Pairs[0].LeftImageID = teacher.UploadFile(contract.FileKindImage, testapp.BuildPNG(40, 40)).ID
 	match.PromptAudioID = teacher.UploadFile(contract.FileKindAudio, testapp.BuildWAV(2*time.Second)).ID
 	published := teacher.Publish(homework.Class, match)
-	homework.Student.HandIn(published)
+	homework.Student.HandIn(published, contract.AnswerResponse{Matches: []string{"two", "one", "three", "four"}})
+	homework.Student.Send("GET", "/review-cards", nil).RequireSuccess()
+	match.Pairs[0].LeftImageID = teacher.UploadFile(contract.FileKindImage, testapp.BuildPNG(40, 40)).ID
 	const material = "the teacher's lesson text"
 	require.NoError(t, app.DB.Exec("INSERT INTO assignment_sources VALUES (?, 'ai', '[]', ?, 1, '[]')", published.Assignment.ID, material).Error)
 	texts := []string{
 		teacher.ID.String(), teacher.Email, material, match.Pairs[0].LeftImageID.String(), match.PromptAudioID.String(),
 		teacher.CreateDraft(homework.Class, match).Assignment.ID.String(), teacher.CreateClass().ID.String(),
 	}
-	require.Subset(t, findTraces(t, app, texts...), []string{"users", "classes", "assignments", "exercises", "files", "disk"})
+	require.Subset(t, findTraces(t, app, texts...), []string{"users", "classes", "assignments", "exercises", "review_cards", "files", "disk"})
 
 	deleteAccount(teacher, testapp.Password).RequireSuccess()
 
@@ -114,6 +115,20 @@ func TestStudentsKeepTheirResultsWhenTheTeacherIsDeleted(t *testing.T) {
 
 	after := homework.Student.GetSubmission(before.Submission.ID)
 	assert.Equal(t, []any{new(100), before.Exercises, before.Answers}, []any{after.Submission.TotalScore, after.Exercises, after.Answers})
+}
+
+func TestResultsKeepPicturesAndSynthesizedAudioWhenTheTeacherIsDeleted(t *testing.T) {
+	homework := testapp.Start(t).CreateHomework(testapp.BuildChoice())
+	teacher, match := homework.Teacher, testapp.BuildMatch()
+	match.Pairs[0].LeftImageID = teacher.UploadFile(contract.FileKindImage, testapp.BuildPNG(40, 40)).ID
+	match.PromptAudioID = testapp.Call[contract.StoredFile](teacher, "POST", "/ai/synthesis", map[string]string{"text": "一二三四"}).ID
+	id := homework.Student.HandIn(teacher.Publish(homework.Class, match)).Submission.ID
+
+	deleteAccount(teacher, testapp.Password).RequireSuccess()
+
+	kept := homework.Student.GetSubmission(id).Exercises[0]
+	homework.Student.Send("GET", kept.Pairs[0].LeftImageURL, nil).RequireSuccess()
+	homework.Student.Send("GET", kept.PromptAudioURL, nil).RequireSuccess()
 }
 
 func TestDeletingATeacherClosesTheClass(t *testing.T) {
