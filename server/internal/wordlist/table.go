@@ -105,7 +105,8 @@ func readRecords(lines []string, separator rune) []row {
 // readRecord reads the record that starts at lines[0]. Quizlet and Pleco do not quote fields, so a
 // line that is not valid CSV keeps its quotation marks as text.
 func readRecord(lines []string, separator rune) (cells []string, lineCount int) {
-	if strings.Contains(lines[0], `"`) {
+	// Only lines with a letter count against MaxRows, so the others must cost no CSV reader.
+	if strings.Contains(lines[0], `"`) && slices.ContainsFunc(lines, hasLetter) {
 		reader := csv.NewReader(strings.NewReader(strings.Join(lines, "\n")))
 		reader.Comma = separator
 		reader.TrimLeadingSpace = separator != '\t'

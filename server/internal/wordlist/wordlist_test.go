@@ -309,3 +309,33 @@ func BenchmarkParseFile(b *testing.B) {
 		})
 	}
 }
+
+func TestParseTextAllocatesNothingPerLineOfUnclosedQuotes(t *testing.T) {
+	const lineCount = 50_000
+	text := "苹果,apple\n" + strings.Repeat("\"\n", lineCount)
+
+	allocationCount := testing.AllocsPerRun(1, func() { _, _ = wordlist.ParseText(text, wordlist.Options{}) })
+
+	assert.Less(t, int(allocationCount), lineCount/10)
+}
+
+// BenchmarkParseMalformedFile reads files of the largest size that hold one word and a repeated filler.
+func BenchmarkParseMalformedFile(b *testing.B) {
+	for name, filler := range map[string]string{
+		"unclosed quotes":  "\"\n",
+		"empty rows":       ",,\n",
+		"empty lines":      "\n",
+		"quoted long rows": "\"" + strings.Repeat("苹果,", 300) + "\n",
+		"bracketed words":  strings.Repeat("苹果(a) ", 200) + "\n",
+		"markup":           strings.Repeat("<b>,&", 400) + "\n",
+		"invalid UTF-8":    strings.Repeat("\xb0\xa1,", 600) + "\n",
+	} {
+		const firstLine = "苹果\t;,|，；apple\n"
+		file := []byte(firstLine + strings.Repeat(filler, (wordlist.MaxBytes-len(firstLine))/len(filler)))
+		b.Run(name, func(b *testing.B) {
+			for b.Loop() {
+				_, _ = wordlist.ParseFile(file, wordlist.Options{})
+			}
+		})
+	}
+}
