@@ -90,7 +90,7 @@ func (s *Service) loadOrBuildChatThread(ctx context.Context, user *model.User, r
 	case err != nil:
 		return chatThread{}, fmt.Errorf("load thread: %w", err)
 	case thread == nil:
-		title := truncateText(strings.Join(strings.Fields(request.Text), " "), maxTitleLength)
+		title := chinese.TruncateText(strings.Join(strings.Fields(request.Text), " "), maxTitleLength)
 		return chatThread{ID: request.ThreadID, UserID: user.ID, Mode: contract.ChatModeChat, Title: title, IsNew: true}, nil
 	case thread.UserID != user.ID || thread.Mode != contract.ChatModeChat:
 		return chatThread{}, apperror.NewNotFound("thread")

@@ -13,6 +13,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"tongzhuo/server/internal/apperror"
+	"tongzhuo/server/internal/chinese"
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/database"
 )
@@ -56,7 +57,7 @@ func summarizeMessage(row chatMessage) historyEntry {
 	for _, example := range row.Examples {
 		text += "\n" + example.Chinese
 	}
-	return historyEntry{Role: row.Role, Text: truncateText(text, maxHistoryMessageLength)}
+	return historyEntry{Role: row.Role, Text: chinese.TruncateText(text, maxHistoryMessageLength)}
 }
 
 func measureHistory(history []historyEntry) int {
@@ -65,13 +66,6 @@ func measureHistory(history []historyEntry) int {
 		length += utf8.RuneCountInString(entry.Text)
 	}
 	return length
-}
-
-func truncateText(text string, maxLength int) string {
-	if characters := []rune(text); len(characters) > maxLength {
-		return string(characters[:maxLength-1]) + "…"
-	}
-	return text
 }
 
 // deriveReplyID gives the reply to a message a fixed id, so that a repeated request finds it.

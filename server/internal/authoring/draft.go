@@ -104,7 +104,7 @@ func (s *Service) RegenerateExercise(ctx context.Context, teacher *model.User, i
 	}
 	brief := Brief{Material: draft.source.Material, Types: []contract.ExerciseType{draft.exercises[index].Content.Type}}
 	for _, row := range draft.exercises[:min(len(draft.exercises), maxAvoidedExercises)] {
-		brief.Avoid = append(brief.Avoid, wordlist.TruncateText(strings.Join(exercise.ListTexts(row.Content), " "), maxAvoidedLength))
+		brief.Avoid = append(brief.Avoid, chinese.TruncateText(strings.Join(exercise.ListTexts(row.Content), " "), maxAvoidedLength))
 	}
 	contents, err := s.generateWithinQuota(ctx, teacher, draft.source.Level, brief)
 	if err != nil {

@@ -112,7 +112,7 @@ func canJoinGroup(word wordlist.Word, group []wordlist.Word) bool {
 func buildMatch(words []wordlist.Word) contract.ExerciseContent {
 	content := contract.ExerciseContent{Type: contract.ExerciseTypeMatch, Skill: contract.SkillRead, DisableLookup: true}
 	for _, word := range words {
-		content.Pairs = append(content.Pairs, contract.Pair{Left: word.Text, Right: wordlist.TruncateText(word.Meaning, maxTileLength)})
+		content.Pairs = append(content.Pairs, contract.Pair{Left: word.Text, Right: chinese.TruncateText(word.Meaning, maxTileLength)})
 		content.Readings = append(content.Readings, listReadingOverrides(word)...)
 	}
 	return content

@@ -15,7 +15,6 @@ import (
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/exercise"
 	"tongzhuo/server/internal/model"
-	"tongzhuo/server/internal/speech"
 	"tongzhuo/server/internal/vocabulary"
 	"tongzhuo/server/internal/wordlist"
 )
@@ -24,7 +23,6 @@ const (
 	// maxSyllableCards keeps one badly read passage from filling the review.
 	maxSyllableCards = 5
 	maxDistractors   = 3
-	neutralTone      = 5
 )
 
 // newCard returns a card whose fingerprint covers kind and identity.
@@ -87,9 +85,8 @@ func buildSentenceCard(sentence contract.SentenceFeedback) []reviewCard {
 // buildSyllableCard asks for the pinyin of a mispronounced character. It returns one card or none:
 // a neutral tone and the changed tones of 一 and 不 depend on a context that a card lacks.
 func buildSyllableCard(result contract.SyllableResult) []reviewCard {
-	isProblem := min(result.ToneScore, result.InitialScore, result.FinalScore) < speech.ProblemThreshold
 	syllables, err := chinese.ParsePinyin(result.Pinyin)
-	if !isProblem || result.Skipped || err != nil || len(syllables) != 1 || syllables[0].Tone == neutralTone ||
+	if !exercise.IsMispronounced(result) || err != nil || len(syllables) != 1 || syllables[0].Tone == chinese.NeutralTone ||
 		chinese.CountHan(result.Hanzi) != 1 || strings.Contains("一不", result.Hanzi) {
 		return nil
 	}

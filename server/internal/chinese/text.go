@@ -5,6 +5,7 @@ package chinese
 import (
 	"strings"
 	"unicode"
+	"unicode/utf8"
 )
 
 // IsHan reports whether character is a Chinese character, including 〇 and those outside the BMP.
@@ -29,4 +30,12 @@ func CountHan(text string) int {
 		}
 	}
 	return count
+}
+
+// TruncateText shortens text to maxLength code points, the last of which is then an ellipsis.
+func TruncateText(text string, maxLength int) string {
+	if utf8.RuneCountInString(text) <= maxLength {
+		return text
+	}
+	return string([]rune(text)[:maxLength-1]) + "…"
 }

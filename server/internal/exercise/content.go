@@ -12,9 +12,6 @@ import (
 	"tongzhuo/server/internal/database"
 )
 
-// maxSpeakingSyllables is the length limit of a text to say.
-const maxSpeakingSyllables = 400
-
 // typeRules holds what differs between exercise types.
 type typeRules struct {
 	// normalize copies the type's own fields from input to content and validates the result.

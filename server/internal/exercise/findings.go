@@ -79,8 +79,13 @@ func findWordAt(words []chinese.Word, syllable contract.SyllableResult) string {
 	return syllable.Hanzi
 }
 
+// IsMispronounced reports whether a syllable was spoken with a problem in its tone, initial or final.
+func IsMispronounced(syllable contract.SyllableResult) bool {
+	return !syllable.Skipped && min(syllable.ToneScore, syllable.InitialScore, syllable.FinalScore) < speech.ProblemThreshold
+}
+
 func listSyllableFindings(syllable contract.SyllableResult, word string) []model.Finding {
-	if syllable.Skipped || min(syllable.ToneScore, syllable.InitialScore, syllable.FinalScore) >= speech.ProblemThreshold {
+	if !IsMispronounced(syllable) {
 		return nil
 	}
 	findings := findFirstWord(word)

@@ -6,6 +6,7 @@ import (
 	"tongzhuo/server/internal/apperror"
 	"tongzhuo/server/internal/chinese"
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/speech"
 )
 
 func normalizeOpenQuestion(_ contract.ExerciseContent, content *contract.ExerciseContent) error {
@@ -50,8 +51,8 @@ func normalizeSpeaking(input contract.ExerciseContent, content *contract.Exercis
 	switch syllableCount := len(chinese.CollectSyllables(chinese.Annotate(content.ReferenceText))); {
 	case syllableCount == 0:
 		return apperror.NewInvalidField("referenceText", apperror.FieldRequired, "must contain Chinese text")
-	case syllableCount > maxSpeakingSyllables:
-		return apperror.NewInvalidField("referenceText", apperror.FieldTooLong, "must have at most %d syllables", maxSpeakingSyllables)
+	case syllableCount > speech.MaxSyllableCount:
+		return apperror.NewInvalidField("referenceText", apperror.FieldTooLong, "must have at most %d syllables", speech.MaxSyllableCount)
 	}
 	return nil
 }

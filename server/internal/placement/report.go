@@ -12,6 +12,7 @@ import (
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/database"
 	"tongzhuo/server/internal/model"
+	"tongzhuo/server/internal/submission"
 )
 
 var errNotMarked = apperror.New(apperror.KindConflict, "not_marked", "the placement submission is not marked")
@@ -75,7 +76,7 @@ func (s *Service) createReport(ctx context.Context, student *model.User, attempt
 	if marked.State != contract.SubmissionStateMarked {
 		return nil, errNotMarked
 	}
-	items, err := loadCountedItems(db, marked.ID)
+	items, err := loadCountedItems(db, marked)
 	if err != nil {
 		return nil, err
 	}
@@ -117,13 +118,13 @@ type answeredItem struct {
 
 // loadCountedItems returns the items that count towards the mean: all but the speaking items that
 // were skipped for lack of a microphone.
-func loadCountedItems(db *gorm.DB, submissionID uuid.UUID) ([]answeredItem, error) {
-	var exercises []model.Exercise
-	if err := db.Where("submission_id = ?", submissionID).Order("position").Find(&exercises).Error; err != nil {
+func loadCountedItems(db *gorm.DB, attempt model.Submission) ([]answeredItem, error) {
+	exercises, err := submission.ListExercises(db, attempt)
+	if err != nil {
 		return nil, fmt.Errorf("load placement exercises: %w", err)
 	}
 	var answers []model.Answer
-	if err := db.Where("submission_id = ?", submissionID).Find(&answers).Error; err != nil {
+	if err := db.Where("submission_id = ?", attempt.ID).Find(&answers).Error; err != nil {
 		return nil, fmt.Errorf("load placement answers: %w", err)
 	}
 	answersByExercise := map[uuid.UUID]model.Answer{}

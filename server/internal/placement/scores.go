@@ -1,9 +1,9 @@
 package placement
 
 import (
-	"math"
-
 	"tongzhuo/server/internal/contract"
+	"tongzhuo/server/internal/database"
+	"tongzhuo/server/internal/exercise"
 )
 
 // minMeanScores holds the lowest mean score of levels 2 to 6.
@@ -27,11 +27,7 @@ func getLevel(meanScore int) int {
 
 // computeMean returns the rounded mean of scores, which must not be empty.
 func computeMean(scores []itemScore) int {
-	sum := 0
-	for _, item := range scores {
-		sum += item.score
-	}
-	return int(math.Round(float64(sum) / float64(len(scores))))
+	return exercise.ComputeTotal(database.MapRows(scores, func(item itemScore) int { return item.score }))
 }
 
 // computeSkillMean returns nil when no item of skill counts.

@@ -14,7 +14,6 @@ import (
 const (
 	toneWordCount = 8
 	thirdTone     = 3
-	neutralTone   = 5
 )
 
 func (g generator) generateToneListening(ctx context.Context) ([]contract.ExerciseContent, error) {
@@ -43,7 +42,7 @@ func hasUnambiguousTones(text string) bool {
 		}
 	}
 	return !slices.ContainsFunc(syllables, func(syllable chinese.Syllable) bool {
-		return syllable.Tone == neutralTone || !slices.Equal(syllable.SpokenTones.List(), []int{syllable.Tone})
+		return syllable.Tone == chinese.NeutralTone || !slices.Equal(syllable.SpokenTones.List(), []int{syllable.Tone})
 	})
 }
 

@@ -41,7 +41,7 @@ func translateEngineError(err error, mode contract.SpeakingMode) error {
 	case isFree:
 		return fmt.Errorf("%w: transcript is unusable: %w", ai.ErrInvalidReply, err)
 	case engineErr.Code == speech.CodeReferenceTooLong:
-		return apperror.NewInvalidField("text", apperror.FieldTooLong, "must have at most 400 syllables")
+		return apperror.NewInvalidField("text", apperror.FieldTooLong, "must have at most %d syllables", speech.MaxSyllableCount)
 	default:
 		return apperror.NewInvalidField("text", apperror.FieldInvalid, "must be Chinese text: %s", engineErr.Message)
 	}

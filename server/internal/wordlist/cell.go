@@ -104,11 +104,3 @@ func parseHeadword(cell string) (headword, bool) {
 	word.text = strings.TrimRight(text, "。！？!?.*")
 	return word, utf8.RuneCountInString(word.text) <= MaxWordLength && headwordPattern.MatchString(word.text)
 }
-
-// TruncateText shortens text to maxLength code points, the last of which is then an ellipsis.
-func TruncateText(text string, maxLength int) string {
-	if utf8.RuneCountInString(text) <= maxLength {
-		return text
-	}
-	return string([]rune(text)[:maxLength-1]) + "…"
-}

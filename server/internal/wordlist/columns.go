@@ -164,7 +164,7 @@ func describeColumns(rows []row, roles []Role) []Column {
 		columns[index] = Column{Role: role, Samples: []string{}}
 		for _, r := range rows {
 			if cell := r.getCell(index); cell != "" && len(columns[index].Samples) < columnSampleCount {
-				columns[index].Samples = append(columns[index].Samples, TruncateText(cell, maxExcerptLength))
+				columns[index].Samples = append(columns[index].Samples, chinese.TruncateText(cell, maxExcerptLength))
 			}
 		}
 	}

@@ -66,7 +66,7 @@ func buildList(rows []row, roles []Role) (List, error) {
 			list.Words = append(list.Words, word)
 		}
 		if cause != "" {
-			list.Problems = append(list.Problems, Problem{r.number, cause, TruncateText(r.joinCells(), maxExcerptLength)})
+			list.Problems = append(list.Problems, Problem{r.number, cause, chinese.TruncateText(r.joinCells(), maxExcerptLength)})
 		}
 	}
 	if len(body) == 0 {
@@ -103,7 +103,7 @@ func splitPreamble(rows []row) (title string, header row, body []row) {
 			body = append(body, r)
 		}
 	}
-	return TruncateText(title, maxExcerptLength), header, dropWordLabel(body)
+	return chinese.TruncateText(title, maxExcerptLength), header, dropWordLabel(body)
 }
 
 // dropWordLabel removes the header of a list that has only a word column.
@@ -145,7 +145,7 @@ func readWord(r row, roles []Role) (Word, Cause) {
 	case word.Meaning == "":
 		return Word{}, CauseNoMeaning
 	case utf8.RuneCountInString(word.Meaning) > MaxMeaningLength:
-		word.Meaning = TruncateText(word.Meaning, MaxMeaningLength)
+		word.Meaning = chinese.TruncateText(word.Meaning, MaxMeaningLength)
 		return word, CauseMeaningTooLong
 	case !isPinyinValid:
 		return word, CausePinyinMismatch

@@ -67,10 +67,8 @@ func parseTonedPinyin(word, pinyin string) ([]chinese.Syllable, bool) {
 	if err != nil || len(syllables) != chinese.CountHan(word) {
 		return nil, false
 	}
-	return syllables, slices.ContainsFunc(syllables, func(s chinese.Syllable) bool { return s.Tone != neutralTone })
+	return syllables, slices.ContainsFunc(syllables, func(s chinese.Syllable) bool { return s.Tone != chinese.NeutralTone })
 }
-
-const neutralTone = 5
 
 // CompleteWord returns the word with the given pinyin and meaning, taking what is missing from the
 // dictionary. Pinyin that is not a reading of text is replaced, and isPinyinValid is then false.
