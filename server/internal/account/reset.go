@@ -120,7 +120,7 @@ func (r *PasswordResets) ConfirmCode(ctx context.Context, clientAddress string, 
 	var user *model.User
 	err = r.accounts.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A wrong code must commit, or its attempt would not count.
-		if user, err = r.spendAttempt(tx, email, request.Code); err != nil || user == nil {
+		if user, err = r.verifyCode(tx, email, request.Code); err != nil || user == nil {
 			return err
 		}
 		return replacePassword(tx, user.ID, hash, uuid.Nil)
@@ -135,9 +135,9 @@ func (r *PasswordResets) ConfirmCode(ctx context.Context, clientAddress string, 
 	return r.accounts.CreateSession(ctx, user)
 }
 
-// spendAttempt counts one attempt and returns the user if code is valid. The update locks the
+// verifyCode counts one attempt and returns the user if code is valid. The update locks the
 // row, so concurrent guesses cannot exceed maxResetAttempts.
-func (r *PasswordResets) spendAttempt(tx *gorm.DB, email, code string) (*model.User, error) {
+func (r *PasswordResets) verifyCode(tx *gorm.DB, email, code string) (*model.User, error) {
 	var resets []passwordReset
 	err := tx.Model(&resets).Clauses(clause.Returning{}).
 		Where("user_id = (SELECT id FROM users WHERE email = ?) AND attempt_count < ? AND expires_at > ?", email, maxResetAttempts, r.accounts.now()).

@@ -17,22 +17,22 @@ import (
 
 var errNotSubmitted = apperror.New(apperror.KindConflict, "not_submitted", "the submission has not been handed in")
 
-// settlement is the result of recomputing a submission from its answers.
-type settlement struct {
+// stateUpdate is the result of recomputing a submission from its answers.
+type stateUpdate struct {
 	record           Record
 	previousState    contract.SubmissionState
 	pendingAnswerIDs []uuid.UUID
 }
 
-// settle derives the state and total of a handed-in submission from its answers, and stores them.
+// recomputeState derives the state and total of a handed-in submission from its answers, and stores them.
 // A returned submission keeps its state, so late marking never undoes a review.
 // The caller holds the submission's lock.
-func settle(tx *gorm.DB, record Record) (*settlement, error) {
+func recomputeState(tx *gorm.DB, record Record) (*stateUpdate, error) {
 	var answers []model.Answer
 	if err := tx.Select("id", "state", "auto_score").Where("submission_id = ?", record.ID).Find(&answers).Error; err != nil {
 		return nil, fmt.Errorf("load answers: %w", err)
 	}
-	result := settlement{previousState: record.State}
+	result := stateUpdate{previousState: record.State}
 	var scores []int
 	for _, answer := range answers {
 		if answer.AutoScore != nil {
@@ -64,13 +64,13 @@ var eventByState = map[contract.SubmissionState]events.Type{
 	contract.SubmissionStateFailed:  events.Failed,
 }
 
-// announce publishes a committed settlement: its new state, or else that an answer has changed.
-func (s *Service) announce(ctx context.Context, result *settlement) {
+// publishStateUpdate publishes a committed stateUpdate: its new state, or else that an answer has changed.
+func (s *Service) publishStateUpdate(ctx context.Context, result *stateUpdate) {
 	if result.record.State == result.previousState {
-		s.publish(ctx, result.record, events.AnswerScored)
+		s.publishEvent(ctx, result.record, events.AnswerScored)
 		return
 	}
-	s.publish(ctx, result.record, eventByState[result.record.State])
+	s.publishEvent(ctx, result.record, eventByState[result.record.State])
 }
 
 func (s *Service) notifyPending(ctx context.Context, answerIDs []uuid.UUID) {
@@ -98,7 +98,7 @@ func (s *Service) FailAnswer(ctx context.Context, answerID uuid.UUID) error {
 }
 
 func (s *Service) finishAnswer(ctx context.Context, answer model.Answer) error {
-	var result *settlement
+	var result *stateUpdate
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		record, err := database.TakeOptional[Record](SelectRecords(tx).Clauses(database.ForUpdate).
 			Where("submissions.id = (SELECT submission_id FROM answers WHERE answers.id = ?) AND submissions.submitted_at IS NOT NULL", answer.ID))
@@ -109,21 +109,21 @@ func (s *Service) finishAnswer(ctx context.Context, answer model.Answer) error {
 		if update.Error != nil || update.RowsAffected == 0 {
 			return update.Error
 		}
-		result, err = settle(tx, *record)
+		result, err = recomputeState(tx, *record)
 		return err
 	})
 	if err != nil {
 		return fmt.Errorf("finish answer %s: %w", answer.ID, err)
 	}
 	if result != nil {
-		s.announce(ctx, result)
+		s.publishStateUpdate(ctx, result)
 	}
 	return nil
 }
 
 // RetryMarking marks the failed answers of a submission again, and leaves the scored ones.
 func (s *Service) RetryMarking(ctx context.Context, user *model.User, id uuid.UUID) (contract.SubmissionDetail, error) {
-	var result *settlement
+	var result *stateUpdate
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		record, err := lockVisible(tx, user, id)
 		if err != nil {
@@ -138,14 +138,14 @@ func (s *Service) RetryMarking(ctx context.Context, user *model.User, id uuid.UU
 		if update.Error != nil || update.RowsAffected == 0 {
 			return update.Error
 		}
-		result, err = settle(tx, record)
+		result, err = recomputeState(tx, record)
 		return err
 	})
 	if err != nil {
 		return contract.SubmissionDetail{}, err
 	}
 	if result != nil {
-		s.announce(ctx, result)
+		s.publishStateUpdate(ctx, result)
 		s.notifyPending(ctx, result.pendingAnswerIDs)
 	}
 	return s.GetSubmission(ctx, user, id)

@@ -52,7 +52,7 @@ func (s *Service) CorrectKey(
 	for _, record := range changed {
 		// The teacher has the reply, and needs no event per student.
 		record.TeacherID = nil
-		s.publish(ctx, record, events.AnswerScored)
+		s.publishEvent(ctx, record, events.AnswerScored)
 	}
 	return contract.RegradeResult{ChangedCount: len(changed)}, nil
 }
@@ -83,7 +83,7 @@ func regradeAnswers(tx *gorm.DB, row model.Exercise) ([]Record, error) {
 		if record.State == contract.SubmissionStateInProgress {
 			continue
 		}
-		if _, err := settle(tx, record); err != nil {
+		if _, err := recomputeState(tx, record); err != nil {
 			return nil, err
 		}
 	}

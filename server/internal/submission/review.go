@@ -69,7 +69,7 @@ func (s *Service) Review(ctx context.Context, teacher *model.User, id uuid.UUID,
 	if err != nil {
 		return contract.SubmissionDetail{}, err
 	}
-	s.publish(ctx, record, events.Returned)
+	s.publishEvent(ctx, record, events.Returned)
 	return s.GetSubmission(ctx, teacher, id)
 }
 
@@ -89,7 +89,7 @@ func (s *Service) ReturnMarked(ctx context.Context, teacher *model.User, assignm
 		return contract.ReturnedCount{}, fmt.Errorf("return submissions: %w", err)
 	}
 	for _, submission := range returned {
-		s.publish(ctx, Record{Submission: submission, ClassID: assignment.ClassID}, events.Returned)
+		s.publishEvent(ctx, Record{Submission: submission, ClassID: assignment.ClassID}, events.Returned)
 	}
 	return contract.ReturnedCount{ReturnedCount: len(returned)}, nil
 }
@@ -109,7 +109,7 @@ func (s *Service) Reopen(ctx context.Context, teacher *model.User, id uuid.UUID)
 			return err
 		}
 		if !record.IsSuperseded {
-			if err := s.supersede(tx, record); err != nil {
+			if err := s.supersedeAttempt(tx, record); err != nil {
 				return err
 			}
 		}
@@ -119,11 +119,11 @@ func (s *Service) Reopen(ctx context.Context, teacher *model.User, id uuid.UUID)
 	if err != nil {
 		return contract.Submission{}, err
 	}
-	s.publish(ctx, *current, events.Reopened)
+	s.publishEvent(ctx, *current, events.Reopened)
 	return s.PresentRecord(*current), nil
 }
 
-func (s *Service) supersede(tx *gorm.DB, record Record) error {
+func (s *Service) supersedeAttempt(tx *gorm.DB, record Record) error {
 	if record.AssignmentStatus == contract.AssignmentStatusClosed {
 		return errAssignmentClosed
 	}

@@ -157,8 +157,8 @@ func requireOpen(record Record) error {
 	return nil
 }
 
-// publish tells the student and the class's teacher about a committed change.
-func (s *Service) publish(ctx context.Context, record Record, eventType events.Type) {
+// publishEvent tells the student and the class's teacher about a committed change.
+func (s *Service) publishEvent(ctx context.Context, record Record, eventType events.Type) {
 	userIDs := []uuid.UUID{record.StudentID}
 	if record.TeacherID != nil {
 		userIDs = append(userIDs, *record.TeacherID)

@@ -15,7 +15,7 @@ import (
 
 // Submit hands an attempt in. Submitting it again changes nothing.
 func (s *Service) Submit(ctx context.Context, student *model.User, id uuid.UUID, request contract.SubmitRequest) (contract.SubmissionDetail, error) {
-	var result *settlement
+	var result *stateUpdate
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		record, err := lockVisible(tx, student, id)
 		if err != nil || record.State != contract.SubmissionStateInProgress {
@@ -32,15 +32,15 @@ func (s *Service) Submit(ctx context.Context, student *model.User, id uuid.UUID,
 		if !request.FinishedAt.IsZero() && request.FinishedAt.Before(now) {
 			record.FinishedAt = &request.FinishedAt
 		}
-		result, err = settle(tx, record)
+		result, err = recomputeState(tx, record)
 		return err
 	})
 	if err != nil {
 		return contract.SubmissionDetail{}, err
 	}
 	if result != nil {
-		s.publish(ctx, result.record, events.HandedIn)
-		s.announce(ctx, result)
+		s.publishEvent(ctx, result.record, events.HandedIn)
+		s.publishStateUpdate(ctx, result)
 		s.notifyPending(ctx, result.pendingAnswerIDs)
 	}
 	return s.GetSubmission(ctx, student, id)

@@ -44,7 +44,7 @@ func (s *Service) DeleteAccount(ctx context.Context, user *model.User, password 
 		if _, err := database.TakeOne[model.User](tx.Clauses(database.ForUpdateAndReferences).Where("id = ?", user.ID), "account"); err != nil {
 			return err
 		}
-		if err := retireClasses(tx, user); err != nil {
+		if err := closeAndPruneClasses(tx, user); err != nil {
 			return fmt.Errorf("close classes: %w", err)
 		}
 		if err := detachRecordings(tx, user); err != nil {
@@ -66,9 +66,9 @@ func (s *Service) DeleteAccount(ctx context.Context, user *model.User, password 
 	})
 }
 
-// retireClasses closes a teacher's classes and deletes what no student can see: drafts, source
+// closeAndPruneClasses closes a teacher's classes and deletes what no student can see: drafts, source
 // material, and classes with neither members nor results.
-func retireClasses(tx *gorm.DB, teacher *model.User) error {
+func closeAndPruneClasses(tx *gorm.DB, teacher *model.User) error {
 	var classIDs []uuid.UUID
 	if err := tx.Model(&model.Class{}).Where("teacher_id = ?", teacher.ID).Pluck("id", &classIDs).Error; err != nil {
 		return err

@@ -22,7 +22,7 @@ var uncascadedTables = map[string]string{
 	"goose_db_version":   "migration state",
 	"classes":            "students keep their results",
 	"assignments":        "students keep their results",
-	"assignment_sources": "deleted by retireClasses",
+	"assignment_sources": "deleted by closeAndPruneClasses",
 	"entry_translations": "dictionary text shared by all users",
 }
 
