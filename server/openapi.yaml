@@ -2446,9 +2446,13 @@ components:
       type: string
       description: What is wrong with the gap after a syllable.
       enum: [break_in_word, hesitation, run_on]
+    ProblemThreshold:
+      type: integer
+      description: A syllable's score below this marks a problem.
+      enum: [60]
     SyllableResult:
       type: object
-      description: Scores run from 0 to 100, and below 60 marks a problem.
+      description: Scores run from 0 to 100; see `ProblemThreshold`.
       required:
         - index
         - hanzi

@@ -3,7 +3,7 @@ import type { Schemas } from '@/services/api/client';
 type Syllable = Schemas['SyllableResult'];
 
 /** A score below this is a problem. */
-export const PROBLEM_THRESHOLD = 60;
+export const PROBLEM_THRESHOLD: Schemas['ProblemThreshold'] = 60;
 /** A score below this, but not a problem, is worth practising. */
 export const GOOD_THRESHOLD = 80;
 

@@ -165,3 +165,7 @@ func TestInvalidFormNamesTheField(t *testing.T) {
 		student.Send("POST", "/ai/speech", form).RequireFieldError(test.field, test.code)
 	}
 }
+
+func TestContractStatesTheEnginesProblemThreshold(t *testing.T) {
+	assert.NoError(t, contract.ValidateSchema("ProblemThreshold", speech.ProblemThreshold))
+}
