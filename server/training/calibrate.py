@@ -21,7 +21,12 @@ WORD_FALSE_ALARM_RATES = {"tone": 0.028, "initial": 0.012, "final": 0.004}
 # In a word, a neutral tone is marked only this much further on than a full tone.
 NEUTRAL_TONE_ALLOWANCE = 4.0
 MISMATCH_FEATURES = ("fit", "initialMargin", "finalMargin", "replacedShare")
-RATING_EXCLUSIONS = ("replacedShare",)
+# Rejecting a learner who read the right text is the worse mistake, so these are lenient.
+SENTENCE_MISS_RATE, WORD_MISS_RATE = 0.01, 0.1
+RATING_FEATURES = {
+    "accuracy": ("toneShortfall", "initialShortfall", "finalShortfall", "worstToneError", "durationAndPauses"),
+    "fluency": ("duration", "durationAndPauses", "pauseTime", "pauseRate", "wordBreakRate", "toneShortfall", "length"),
+}
 
 
 @dataclass
@@ -53,7 +58,7 @@ def fit(estimator, rows: list[dict], targets, weights) -> Model:
 def fit_logistic(examples: list[tuple[dict, float, float]]) -> Model:
     """Fits (features, probability, weight) examples."""
     rows, probabilities, weights = zip(*examples)
-    probabilities, weights = np.array(probabilities), np.array(weights)
+    probabilities, weights = np.array(probabilities, float), np.array(weights)
     targets, weights = np.repeat([1, 0], len(rows)), np.concatenate([weights * probabilities, weights * (1 - probabilities)])
     return fit(LogisticRegression(C=0.5, max_iter=500), rows + rows, targets, weights)
 
@@ -117,25 +122,37 @@ def calibrate_words(trials: list[dict]) -> dict[str, Model]:
     }
 
 
-def fit_rating(trials: list[dict], column: str) -> Model:
+def describe_sentence(trial: dict, score_models: dict[str, Model]) -> dict[str, float]:
+    """Returns the features of speech.rateSentence."""
+    features = dict(trial["evidence"]["utterance"])
+    for part, model in score_models.items():
+        shortfalls = 1 / (1 + np.exp(model.predict(list_features([trial], part))))
+        features[f"{part}Shortfall"] = np.sqrt(shortfalls.mean()) if len(shortfalls) else 0
+    return features
+
+
+def fit_rating(trials: list[dict], column: str, score_models: dict[str, Model]) -> Model:
     """Predicts 20 times the experts' mean rating. Natives count as 5, with little weight."""
     examples = []
     for trial in select(trials, kind="correct"):
         if trial["set"] != "commons-words":
-            features = {name: value for name, value in trial["evidence"]["utterance"].items() if name not in RATING_EXCLUSIONS}
+            features = describe_sentence(trial, score_models)
             weight = (1 if trial["set"] == "ompal" else 0.15) * (0.3 if trial["isNoisy"] else 1)
-            examples.append((features, 20 * float(trial["columns"].get(column, 5)), weight))
+            rating = float(trial["columns"].get(column, 5))
+            examples.append(({name: features[name] for name in RATING_FEATURES[column]}, 20 * rating, weight))
     return fit(Ridge(alpha=30), *zip(*examples))
 
 
-def fit_mismatch(trials: list[dict]) -> Model:
-    """Refusing a learner who read the right text costs more than scoring another text."""
-    examples = []
-    for kind, target, weight in (("correct", 0, 3), ("otherSentence", 1, 1)):
-        for trial in select(trials, kind=kind):
-            if trial["set"] != "commons-words":
-                examples.append(({name: trial["evidence"]["utterance"][name] for name in MISMATCH_FEATURES}, target, weight))
-    return fit_logistic(examples)
+def fit_mismatch(trials: list[dict], miss_rate: float) -> Model:
+    """Returns a model that is positive for all but miss_rate of the recordings of another text."""
+    examples = [
+        ({name: trial["evidence"]["utterance"][name] for name in MISMATCH_FEATURES}, trial["kind"] == "otherText", 1)
+        for trial in trials
+        if trial["kind"] in ("correct", "otherText")
+    ]
+    model = fit_logistic(examples)
+    other_logits = model.predict([features for features, is_other, _ in examples if is_other])
+    return Model(model.bias - np.quantile(other_logits, miss_rate), model.weights)
 
 
 def main() -> None:
@@ -145,12 +162,14 @@ def main() -> None:
     all_trials = load_trials(work_directory)
     for fold in [*range(FOLD_COUNT), None]:
         trials = [trial for trial in all_trials if trial["fold"] != fold]
+        sentence_models = calibrate_sentences(trials)
         calibration = {
-            "sentence": calibrate_sentences(trials),
+            "sentence": sentence_models,
             "word": calibrate_words(trials),
-            "overall": fit_rating(trials, "accuracy"),
-            "fluency": fit_rating(trials, "fluency"),
-            "mismatch": fit_mismatch(trials),
+            "overall": fit_rating(trials, "accuracy", sentence_models),
+            "fluency": fit_rating(trials, "fluency", sentence_models),
+            "sentenceMismatch": fit_mismatch([trial for trial in trials if trial["set"] != "commons-words"], SENTENCE_MISS_RATE),
+            "wordMismatch": fit_mismatch(select(trials, set="commons-words"), WORD_MISS_RATE),
         }
         path = work_directory / "models" / ("final" if fold is None else f"fold-{fold}") / "calibration.json"
         path.write_text(json.dumps(calibration, default=vars, ensure_ascii=False, indent=2) + "\n")

@@ -17,8 +17,8 @@ SEED = 1
 FOLD_COUNT = 4
 CHANNEL_COUNT = 128
 KERNEL_SIZES = (1, 3, 1, 3, 1)
-NATIVE_STEP_COUNT = 8000
-ADAPTATION_STEP_COUNT = 1000
+NATIVE_STEP_COUNT = 5000
+ADAPTATION_STEP_COUNT = 450
 NATIVE_MIXTURE = {"sentence": 20, "word": 30, "syllable": 24, "cut": 30}
 ADAPTATION_MIXTURE = NATIVE_MIXTURE | {"sentence": 14, "learner": 20}
 # The probability of an error, by the number of experts who marked one.
@@ -52,7 +52,7 @@ def compute_loss(outputs: torch.Tensor, spoken_tones: torch.Tensor, votes: torch
 
     binary_loss = nn.functional.binary_cross_entropy_with_logits
     accepted_logits = error_logits.masked_fill(~spoken_tones, 1e4).amin(1)
-    expert_loss = binary_loss(accepted_logits, errors, reduction="none") * torch.where(is_native, 0.2, 2.0)
+    expert_loss = binary_loss(accepted_logits, errors, reduction="none") * torch.where(is_native, 0.2, 6.0)
     other_losses = binary_loss(error_logits, torch.ones_like(error_logits), reduction="none") * ~spoken_tones
     return (tone_loss + expert_loss + 0.02 * (votes <= 0) * other_losses.sum(1)).mean()
 
@@ -109,7 +109,7 @@ def main() -> None:
     for fold in [*range(FOLD_COUNT), None]:
         network = copy.deepcopy(native_network)
         learners = [item for item in sequences if item.clip["split"] == "learner" and item.clip["fold"] != fold]
-        train(network, pools | {"learner": learners}, ADAPTATION_MIXTURE, ADAPTATION_STEP_COUNT, 7e-4)
+        train(network, pools | {"learner": learners}, ADAPTATION_MIXTURE, ADAPTATION_STEP_COUNT, 1.2e-3)
         model_directory = work_directory / "models" / ("final" if fold is None else f"fold-{fold}")
         export(network, model_directory / "tone.bin")
     torch.save(network.state_dict(), work_directory / "tone-final.pt")

@@ -12,11 +12,14 @@ const (
 	pauseCost = 2
 	// Filler absorbs speech that is not in the reference, such as a repeated word. Its entry cost
 	// keeps a mispronounced syllable aligned.
-	fillerEntryCost   = 25
-	fillerFrameCost   = 2.5
-	firstSkipCost     = 25
-	furtherSkipCost   = 4
+	fillerEntryCost = 25
+	fillerFrameCost = 2.5
+	firstSkipCost   = 30
+	furtherSkipCost = 15
+	// A state costs more to enter than to stay in, so that a syllable that is absent is skipped
+	// and one that is slow and wrong is not.
 	maxStateFrameCost = 8
+	maxStayCost       = 4
 
 	// searchRadius is how many syllables around the best hypothesis stay active, which makes
 	// alignment linear in duration.
@@ -137,23 +140,23 @@ func (g alignmentGraph) advance(current, previous *beam, centerGroup int, stateS
 	current.firstNode = g.groupStarts[firstGroup]
 	current.backpointers = make([]int16, 0, g.groupStarts[endGroup]-current.firstNode)
 	best := noHypothesis
-	appendNode := func(source hypothesis, frameScore float32) {
-		score := source.score + float64(frameScore)
-		best = chooseBetter(best, hypothesis{score, current.firstNode + len(current.scores)})
-		current.scores = append(current.scores, score)
+	appendNode := func(source hypothesis) {
+		best = chooseBetter(best, hypothesis{source.score, current.firstNode + len(current.scores)})
+		current.scores = append(current.scores, source.score)
 		current.backpointers = append(current.backpointers, int16(source.node))
 	}
-	entry, skip := noHypothesis, noHypothesis
+	var entry hypothesis
+	skip := noHypothesis
 	for group := firstGroup; group < endGroup; group++ {
 		first := g.groupStarts[group]
 		exit := previous.getHypothesis(first - 1)
 		silence, filler := previous.getHypothesis(first), previous.getHypothesis(first+fillerOffset)
-		appendNode(chooseBetter(chooseBetter(silence, filler), exit.subtract(pauseCost)), stateScores[phoneme.SilenceState])
-		appendNode(chooseBetter(filler, chooseBetter(silence, exit).subtract(fillerEntryCost)), -fillerFrameCost)
+		appendNode(chooseBetter(chooseBetter(silence, filler), exit.subtract(pauseCost)).subtract(-float64(stateScores[phoneme.SilenceState])))
+		appendNode(chooseBetter(filler, chooseBetter(silence, exit).subtract(fillerEntryCost)).subtract(fillerFrameCost))
 		entry, skip = g.enterSyllable(previous, group, skip)
 		for node := first + firstStateOffset; node < g.groupStarts[group+1]; node++ {
-			stay := previous.getHypothesis(node)
-			appendNode(chooseBetter(stay, entry), max(stateScores[g.states[node]], -maxStateFrameCost))
+			stay, cost := previous.getHypothesis(node), -float64(stateScores[g.states[node]])
+			appendNode(chooseBetter(stay.subtract(min(cost, maxStayCost)), entry.subtract(min(cost, maxStateFrameCost))))
 			entry = stay
 		}
 	}

@@ -49,6 +49,7 @@ type calibration struct {
 	// Overall and Fluency predict the experts' ratings of a sentence, times 20.
 	Overall linearModel `json:"overall"`
 	Fluency linearModel `json:"fluency"`
-	// Mismatch is positive when a recording is not of the reference sentence.
-	Mismatch linearModel `json:"mismatch"`
+	// The mismatch models are positive when a recording is of another text.
+	SentenceMismatch linearModel `json:"sentenceMismatch"`
+	WordMismatch     linearModel `json:"wordMismatch"`
 }

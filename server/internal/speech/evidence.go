@@ -169,16 +169,13 @@ func (u *Utterance) summarize(syllables []SyllableEvidence) Features {
 		fits = append(fits, measureFit(u.stateScores, position.start, position.end, u.reference.syllables[index].listStates()))
 	}
 	summary := u.measureTiming()
-	summary["toneError"] = computeMean(toneErrors)
 	summary["worstToneError"] = slices.Max(toneErrors)
 	summary["toneDoubt"] = averageFeature(syllables, "doubt", getTone)
-	summary["toneMargin"] = averageFeature(syllables, "margin", getTone)
 	summary["initialDoubt"] = averageFeature(syllables, "doubt", getInitial)
 	summary["initialMargin"] = averageFeature(syllables, "margin", getInitial)
 	summary["finalDoubt"] = averageFeature(syllables, "doubt", getFinal)
 	summary["finalMargin"] = averageFeature(syllables, "margin", getFinal)
 	summary["fit"] = computeMean(fits)
-	summary["worstFit"] = slices.Min(fits)
 	summary["replacedShare"] = u.measureReplacedShare()
 	return summary
 }

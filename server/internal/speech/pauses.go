@@ -1,11 +1,6 @@
 package speech
 
-import (
-	"math"
-	"slices"
-
-	"gonum.org/v1/gonum/stat"
-)
+import "math"
 
 // PauseKind names what is wrong with the gap after a syllable.
 type PauseKind string
@@ -104,20 +99,9 @@ func (u *Utterance) measureTiming() Features {
 	return Features{
 		"duration":          math.Log(meanDuration),
 		"durationAndPauses": math.Log(meanDuration + pauseSeconds/count),
-		"durationSpread":    stat.PopStdDev(durations, nil) / meanDuration,
-		"shortDuration":     math.Log(computeQuantile(durations, 0.25)),
-		"longDuration":      math.Log(computeQuantile(durations, 0.9)),
 		"pauseTime":         math.Sqrt(pauseSeconds / count),
 		"pauseRate":         pauseCount / count,
 		"wordBreakRate":     wordBreakCount / count,
-		"repetitionTime":    math.Sqrt(u.measureInnerFillerSeconds() / count),
 		"length":            math.Log(min(count, 15)),
 	}
-}
-
-// measureInnerFillerSeconds returns the length of the filler between the first and last syllable.
-func (u *Utterance) measureInnerFillerSeconds() float64 {
-	start, _ := slices.BinarySearch(u.fillerFrames, u.segments[u.spokenIndexes[0]].start)
-	end, _ := slices.BinarySearch(u.fillerFrames, u.segments[len(u.segments)-1].end)
-	return float64((end-start)*frameMilliseconds) / 1000
 }

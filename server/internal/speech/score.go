@@ -5,6 +5,8 @@ package speech
 import (
 	"embed"
 	"io/fs"
+	"maps"
+	"math"
 	"slices"
 	"sync"
 
@@ -17,6 +19,10 @@ const (
 	confidentScore = 80
 	// pausePenalty is what a pause problem takes off a word's fluency.
 	pausePenalty = 45
+	// maxOtherTextScore caps the overall score of a recording that is probably of another text.
+	maxOtherTextScore = 35
+	// refusalMismatch is the mismatch logit above which a sentence is not scored at all.
+	refusalMismatch = 2
 )
 
 //go:embed weights
@@ -47,16 +53,23 @@ func (m *Model) Score(audio Audio, reference Reference, profile PitchProfile) (R
 		return Result{}, profile, err
 	}
 	evidence := m.CollectEvidence(utterance, profile)
+	mismatch := m.calibration.SentenceMismatch.predict(evidence.Utterance)
+	if reference.isWord() {
+		mismatch = m.calibration.WordMismatch.predict(evidence.Utterance)
+	}
 	// A badly pronounced word still gets its scores, which say more than a refusal.
-	if utterance.isMostlyOtherSpeech() || (!reference.isWord() && m.calibration.Mismatch.predict(evidence.Utterance) > 0) {
+	if utterance.isMostlyOtherSpeech() || (!reference.isWord() && mismatch > refusalMismatch) {
 		return Result{}, profile, newError(CodeTextMismatch, "the recording does not match the reference")
 	}
 	syllables := m.scoreSyllables(utterance, evidence)
 	addContours(syllables, utterance, profile)
 
-	overall, fluency := m.calibration.Overall.predict(evidence.Utterance), m.calibration.Fluency.predict(evidence.Utterance)
+	overall, fluency := m.rateSentence(evidence)
 	if reference.isWord() {
 		overall, fluency = rateWord(syllables)
+	}
+	if mismatch > 0 {
+		overall = min(overall, maxOtherTextScore)
 	}
 	completeness := float64(len(utterance.spokenIndexes)) / float64(len(syllables))
 	return Result{
@@ -129,6 +142,25 @@ func addContours(results []SyllableResult, utterance *Utterance, profile PitchPr
 		results[index].TargetContour = buildTargetContour(results[index].Tone, previousTone, endsPhrase)
 		previousTone = results[index].Tone
 	}
+}
+
+// rateSentence predicts the experts' ratings. Besides the utterance's own features it uses each
+// part's shortfall: the root of the mean distance of its scores from 100, as a fraction.
+func (m *Model) rateSentence(evidence Evidence) (overall, fluency float64) {
+	var tones, initials, finals []float64
+	models := m.calibration.Sentence
+	for _, parts := range evidence.Syllables {
+		tones = append(tones, applySigmoid(-models.Tone.predict(parts.Tone)))
+		finals = append(finals, applySigmoid(-models.Final.predict(parts.Final)))
+		if parts.Initial != nil {
+			initials = append(initials, applySigmoid(-models.Initial.predict(parts.Initial)))
+		}
+	}
+	features := maps.Clone(evidence.Utterance)
+	features["toneShortfall"] = math.Sqrt(computeMean(tones))
+	features["initialShortfall"] = math.Sqrt(computeMean(initials))
+	features["finalShortfall"] = math.Sqrt(computeMean(finals))
+	return m.calibration.Overall.predict(features), m.calibration.Fluency.predict(features)
 }
 
 // rateWord rates a reference too short for the sentence regressions. One wrong part makes a word

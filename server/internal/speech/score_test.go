@@ -81,14 +81,14 @@ func TestScoreLowersTheOverallScoreOfAnUnfinishedReading(t *testing.T) {
 	assert.True(t, result.Syllables[6].Skipped)
 }
 
-func TestScoreAcceptsARecordingThatRepeatsTheText(t *testing.T) {
+func TestScoreIsUnaffectedByRepeatingTheWholeText(t *testing.T) {
 	for text, pinyin := range map[string]string{sentenceText: sentencePinyin, "明天": "ming2 tian1"} {
 		looped := Audio{Samples: slices.Repeat(synthesizeAudio(t, pinyin).Samples, 3)}
 
 		result, _, err := Score(looped, buildTestReference(t, text), PitchProfile{})
 
 		require.NoError(t, err)
-		assert.GreaterOrEqual(t, result.Overall, ProblemThreshold)
+		assert.InDelta(t, scoreSpoken(t, text, pinyin).Overall, result.Overall, 10)
 	}
 }
 

@@ -20,6 +20,8 @@ func encodeFormat(format, channelCount uint16, sampleRate uint32, bitDepth uint1
 	binary.LittleEndian.PutUint16(body, format)
 	binary.LittleEndian.PutUint16(body[2:], channelCount)
 	binary.LittleEndian.PutUint32(body[4:], sampleRate)
+	binary.LittleEndian.PutUint32(body[8:], sampleRate*uint32(channelCount*bitDepth/8))
+	binary.LittleEndian.PutUint16(body[12:], channelCount*bitDepth/8)
 	binary.LittleEndian.PutUint16(body[14:], bitDepth)
 	return encodeChunk("fmt ", body)
 }

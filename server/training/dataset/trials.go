@@ -68,8 +68,8 @@ func CollectInventory(clips []Clip) map[string]bool {
 	return inventory
 }
 
-// DrawOtherSentence returns a clip of the same set and a similar length whose text differs.
-func DrawOtherSentence(clip Clip, clips []Clip, random *rand.Rand) Clip {
+// DrawOtherText returns a clip of the same set and a similar length whose text differs.
+func DrawOtherText(clip Clip, clips []Clip, random *rand.Rand) Clip {
 	for tolerance := 0.0; ; tolerance += 0.002 {
 		other := clips[random.IntN(len(clips))]
 		difference := float64(max(len(other.Pinyin)-len(clip.Pinyin), len(clip.Pinyin)-len(other.Pinyin)))

@@ -81,7 +81,7 @@ func (e evaluator) collectObservations(isNoisy bool) (observations, error) {
 		default:
 			current.observeNative(nativeSentenceRate, result)
 		}
-		other := dataset.DrawOtherSentence(clip, e.clips, random)
+		other := dataset.DrawOtherText(clip, e.clips, random)
 		otherResult, _, err := current.score(other.Text, other.Pinyin)
 		otherMeasure := otherSentenceRate
 		if clip.IsWord() {

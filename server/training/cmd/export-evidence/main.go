@@ -18,7 +18,7 @@ import (
 // trial is one recording measured against one reference.
 type trial struct {
 	ClipIndex int `json:"clipIndex"`
-	// Kind is correct, wrongTone, wrongInitial or otherSentence.
+	// Kind is correct, wrongTone, wrongInitial or otherText.
 	Kind string `json:"kind"`
 	// Row is the substituted syllable of a wrongTone or wrongInitial trial.
 	Row      int                    `json:"row"`
@@ -94,10 +94,10 @@ func alignTrial(model *speech.Model, audio speech.Audio, current trial) (*speech
 
 // listTrials returns every substitution for a word, and one of each kind for a native's sentence.
 func listTrials(clip dataset.Clip, clips []dataset.Clip, inventory map[string]bool, random *rand.Rand) []trial {
-	trials := []trial{{Kind: "correct", text: clip.Text, pinyin: clip.Pinyin}}
-	if !clip.IsWord() {
-		other := dataset.DrawOtherSentence(clip, clips, random)
-		trials = append(trials, trial{Kind: "otherSentence", text: other.Text, pinyin: other.Pinyin})
+	other := dataset.DrawOtherText(clip, clips, random)
+	trials := []trial{
+		{Kind: "correct", text: clip.Text, pinyin: clip.Pinyin},
+		{Kind: "otherText", text: other.Text, pinyin: other.Pinyin},
 	}
 	if clip.Split == dataset.Learner {
 		return trials
