@@ -96,6 +96,13 @@ export const fonts = {
   chinese: 'NotoSansSC_500Medium',
 } as const;
 
+/** A glyph that falls back from a bundled font loses its weight, so these replace the font. */
+export const systemFonts = {
+  [fonts.medium]: { fontFamily: 'System', fontWeight: '500' },
+  [fonts.bold]: { fontFamily: 'System', fontWeight: '700' },
+  [fonts.black]: { fontFamily: 'System', fontWeight: '800' },
+} as const;
+
 export const typography = {
   display: { fontFamily: fonts.black, fontSize: 42, lineHeight: 54 },
   title: { fontFamily: fonts.black, fontSize: 28, lineHeight: 38 },

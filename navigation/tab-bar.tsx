@@ -62,6 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 variant="captionStrong"
                 color={color}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.2}
                 style={styles.label}
               >

@@ -7,6 +7,7 @@ import { Illustration } from '@/components/ui/illustration';
 import { GroupRow } from '@/components/ui/row-group';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { Schemas } from '@/services/api/client';
 
 interface TypeCountRowProps {
@@ -18,10 +19,11 @@ interface TypeCountRowProps {
 
 export function TypeCountRow({ type, count, canIncrease, onChange }: TypeCountRowProps) {
   const { t } = useTranslation(['authoring', 'editor']);
+  const isNarrow = useIsNarrow();
   const name = t(`editor:types.${type}.name`);
   return (
     <GroupRow
-      leading={<Illustration name={TYPE_ILLUSTRATIONS[type]} />}
+      leading={!isNarrow && <Illustration name={TYPE_ILLUSTRATIONS[type]} />}
       title={name}
       trailing={
         <View style={styles.stepper}>

@@ -18,7 +18,7 @@ function PractiseButton({ sounds }: { sounds: Schemas['PracticeSound'][] }) {
       variant="secondary"
       size="small"
       label={t('profile.practise')}
-      aria-label={title}
+      accessibilityLabel={title}
       onPress={() =>
         navigation.navigate('StartPractice', {
           mode: 'speaking',

@@ -57,7 +57,7 @@ export function AnswerReview({ index, exercise, answer = MISSING_ANSWER, audienc
   return (
     <Card>
       <View style={styles.heading}>
-        <Text variant="label" color="textSecondary" role="heading" style={styles.fill}>
+        <Text variant="label" color="textSecondary" role="heading" style={styles.label}>
           {t('review.item', { number: index + 1, type: t(`types.${exercise.type}`) })}
         </Text>
         <AnswerStatus answer={answer} audience={audience} />
@@ -83,7 +83,14 @@ export function AnswerReview({ index, exercise, answer = MISSING_ANSWER, audienc
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
   explanation: { flexDirection: 'row', gap: spacing.sm },
   fill: { flex: 1 },
 });

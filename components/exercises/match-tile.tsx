@@ -36,7 +36,8 @@ export function MatchTile(props: MatchTileProps) {
   return (
     <RaisedPressable
       aria-label={isChecked ? t(`verdicts.${isCorrect ? 'correct' : 'wrong'}`, { answer }) : answer}
-      aria-selected={isActive}
+      // ARIA has no selected state for a button; iOS and Android do.
+      accessibilityState={{ selected: isActive }}
       tone={getTone(props)}
       isFlat={pairNumber !== undefined}
       disabled={isChecked}
@@ -48,7 +49,7 @@ export function MatchTile(props: MatchTileProps) {
       {props.children}
       {pairNumber !== undefined && (
         <View style={[styles.number, { backgroundColor: colors.inverseSurface }]}>
-          <Text variant="label" color="inverseText">
+          <Text variant="label" color="inverseText" maxFontSizeMultiplier={1.3}>
             {pairNumber}
           </Text>
         </View>

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     borderWidth: OUTLINE_WIDTH,
     borderRadius: radius.badge,
   },
-  text: { flex: 1 },
+  text: { flex: 1, alignItems: 'flex-start' },
 });

@@ -145,6 +145,7 @@ const styles = StyleSheet.create({
   bank: { justifyContent: 'center', paddingTop: spacing.sm },
   slot: {
     minWidth: 52,
+    maxWidth: '100%',
     paddingHorizontal: spacing.md + OUTLINE_WIDTH,
     paddingVertical: spacing.xs + OUTLINE_WIDTH * 2,
     borderRadius: radius.control,

@@ -69,7 +69,7 @@ export function WordChip({ ref, isLocked, isDragged, ...props }: WordChipProps) 
   }
 
   return (
-    <View ref={ref} collapsable={false} style={isDragged && styles.dragged}>
+    <View ref={ref} collapsable={false} style={[styles.chip, isDragged && styles.dragged]}>
       <GestureDetector gesture={pan}>
         <Animated.View style={dragStyle}>
           <RaisedPressable
@@ -90,6 +90,7 @@ export function WordChip({ ref, isLocked, isDragged, ...props }: WordChipProps) 
 }
 
 const styles = StyleSheet.create({
+  chip: { maxWidth: '100%' },
   dragged: { zIndex: 1 },
   face: {
     flexGrow: 1,

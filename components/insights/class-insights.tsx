@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { ClassSegmentProps } from '@/components/teaching/class-segments';
 import { Button } from '@/components/ui/button';
@@ -12,13 +11,12 @@ import { QueryState } from '@/components/ui/query-state';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useClassInsights, useExportGradebook, useGradebook } from '@/hooks/use-insights';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useNow } from '@/hooks/use-now';
 import type { Schemas } from '@/services/api/client';
 
 import { FindingList } from './finding-list';
 import { GradebookHeader, GradebookRow } from './gradebook';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 function Findings({ insights }: { insights: Schemas['ClassInsights'] }) {
   const { t } = useTranslation('insights');
@@ -58,7 +56,7 @@ export function ClassInsights({ classroom, header }: ClassSegmentProps) {
   const gradebook = useGradebook(classroom.id);
   const [chosenStart, setChosenStart] = useState<number>();
   const now = useNow();
-  const columnCount = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 3 : 4;
+  const columnCount = useIsNarrow() ? 3 : 4;
 
   const assignments = gradebook.data?.assignments ?? [];
   const students = assignments.length > 0 ? (gradebook.data?.students ?? []) : [];
@@ -116,7 +114,8 @@ export function MakeHomeworkButton({ classroom }: { classroom: Schemas['Class'] 
   const insights = useClassInsights(classroom.id).data;
   const findings = insights ? [...insights.missedWords, ...insights.confusions] : [];
   const words = [...new Set(findings.flatMap((finding) => finding.words))];
-  const hasWords = words.length > 0;
+  // The findings are on screen only once the gradebook has loaded.
+  const hasWords = useGradebook(classroom.id).data !== undefined && words.length > 0;
   return (
     <Button
       label={t(hasWords ? 'class.makeHomework' : 'teaching:newAssignment')}

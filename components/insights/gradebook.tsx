@@ -56,7 +56,14 @@ export function GradebookHeader({ assignments, range, onMove }: GradebookHeaderP
       <View style={[styles.row, styles.headings]}>
         <View style={styles.name} />
         {assignments.slice(range.start, range.end).map(({ id, dueAt }) => (
-          <Text key={id} variant="badge" color="textSecondary" align="center" style={styles.column}>
+          <Text
+            key={id}
+            variant="badge"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.column}
+          >
             {formatDate(dueAt)}
           </Text>
         ))}

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { DirectionView } from '@/components/ui/direction-view';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/client';
@@ -48,12 +50,13 @@ function MatchPicker({ exercise, value, onChange }: KeyPickerProps) {
   const { t } = useTranslation('assistant');
   const chips = useSwappableChips(value.matches ?? [], (matches) => onChange({ matches }));
   return exercise.pairs?.map((pair, index) => (
-    <View key={index} style={styles.pair}>
-      <Text variant="rowTitle" style={styles.side}>
+    <Card key={index} style={styles.pair}>
+      <Text variant="prompt" style={styles.side}>
         {pair.left || t('askWhy.picture', { number: index + 1 })}
       </Text>
-      <View style={styles.side}>{chips[index]}</View>
-    </View>
+      <Icon name="link" size={18} color="textSecondary" />
+      <View style={[styles.side, styles.answer]}>{chips[index]}</View>
+    </Card>
   ));
 }
 
@@ -90,6 +93,7 @@ export function KeyPicker(props: KeyPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  side: { flex: 1, alignItems: 'flex-start' },
+  pair: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  side: { flex: 1 },
+  answer: { alignItems: 'flex-end' },
 });

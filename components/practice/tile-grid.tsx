@@ -1,16 +1,15 @@
 import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IllustrationTile, type IllustrationName } from '@/components/ui/illustration';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { Text } from '@/components/ui/text';
 import { spacing, type Tone } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
-/** Lays tiles out in two columns, or in one under large text. */
+/** Lays tiles out in two columns, or as rows in a narrow line. */
 export function TileGrid({ children }: PropsWithChildren) {
-  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isSingleColumn = useIsNarrow();
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (
@@ -29,10 +28,15 @@ interface TileProps {
 }
 
 export function Tile({ illustration, tone, title, subtitle, onPress }: TileProps) {
+  const isRow = useIsNarrow();
   return (
-    <RaisedPressable onPress={() => onPress()} style={styles.tile} faceStyle={styles.face}>
+    <RaisedPressable
+      onPress={() => onPress()}
+      style={styles.tile}
+      faceStyle={[styles.face, isRow && styles.row]}
+    >
       <IllustrationTile name={illustration} tone={tone} />
-      <View>
+      <View style={styles.texts}>
         <Text variant="rowTitle">{title}</Text>
         {!!subtitle && (
           <Text variant="caption" color="textSecondary">
@@ -50,4 +54,6 @@ const styles = StyleSheet.create({
   fullCell: { width: '100%' },
   tile: { flexGrow: 1 },
   face: { padding: spacing.md, gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  texts: { flexShrink: 1 },
 });

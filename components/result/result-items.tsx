@@ -22,7 +22,12 @@ function findSoleComposition({ items, submission }: SubmissionResult) {
 }
 
 /** The summary, then a card per answer, or a card per sentence when the work is one composition. */
-export function ResultItems({ result }: { result: SubmissionResult }) {
+interface ResultItemsProps {
+  result: SubmissionResult;
+  onRefresh?: () => unknown;
+}
+
+export function ResultItems({ result, onRefresh }: ResultItemsProps) {
   const { t } = useTranslation('marking');
   const composition = findSoleComposition(result);
   const header = (
@@ -36,6 +41,7 @@ export function ResultItems({ result }: { result: SubmissionResult }) {
     return (
       <List
         key="answers"
+        onRefresh={onRefresh}
         data={result.items}
         keyExtractor={({ exercise }) => exercise.id}
         renderItem={({ item, index }) => (
@@ -49,6 +55,7 @@ export function ResultItems({ result }: { result: SubmissionResult }) {
   return (
     <List
       key="sentences"
+      onRefresh={onRefresh}
       data={feedback.sentences}
       renderItem={({ item, index }) => (
         <Card>

@@ -102,7 +102,7 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
         >
           <QrCode value={link} size={QR_SIZE} />
         </View>
-        <Text variant="display" align="center" style={styles.largeCode}>
+        <Text variant="display" align="center" maxFontSizeMultiplier={1.2} style={styles.largeCode}>
           {code}
         </Text>
         <Text color="textSecondary" align="center">
@@ -115,8 +115,8 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  code: { flexGrow: 1, flexBasis: 200 },
-  tiles: { flexDirection: 'row', gap: spacing.xs },
+  code: { flexGrow: 1, flexBasis: 160 },
+  tiles: { flexDirection: 'row', gap: 3 },
   label: { flexGrow: 1 },
   pressed: { opacity: 0.7 },
   tile: {

@@ -42,7 +42,7 @@ export function ActionSheet({
     <ActionSheetCustom
       ref={sheetRef}
       title={
-        <View style={styles.heading}>
+        <View testID="action-sheet" style={styles.heading}>
           <View style={[styles.handle, { backgroundColor: colors.gridLine }]} />
           {!!title && (
             <Text
@@ -51,6 +51,7 @@ export function ActionSheet({
               color="textSecondary"
               align="center"
               numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {title}
             </Text>

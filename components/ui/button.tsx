@@ -3,13 +3,13 @@ import {
   ActivityIndicator,
   Pressable,
   StyleSheet,
-  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
 import { DISABLED_OPACITY, edgeHeights, MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
@@ -104,15 +104,12 @@ export function Button({
   );
 }
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
-
-/** Lays buttons side by side at equal widths, and stacks them under large text. */
+/** Lays buttons side by side at equal widths. In a narrow line they fit their labels and wrap. */
 export function ButtonRow({ children }: PropsWithChildren) {
-  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
-  if (isStacked) return <View style={styles.stack}>{children}</View>;
+  const cellStyle = useIsNarrow() ? styles.fittedCell : styles.equalCell;
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </View>
   );
 }
@@ -130,7 +127,13 @@ const styles = StyleSheet.create({
   text: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   dimmed: { opacity: DISABLED_OPACITY },
-  stack: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  cell: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  equalCell: { flex: 1 },
+  fittedCell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -51,21 +51,23 @@ export function GroupRow({
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={color}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={styles.wrappingLine}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" color={color}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!!value && (
+          <Text color="textSecondary" style={styles.value}>
+            {value}
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text color="textSecondary" align="end" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
     </>
   );
@@ -96,6 +98,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '42%' },
+  // A value that does not fit beside the title moves below it.
+  wrappingLine: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
 });

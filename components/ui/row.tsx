@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -7,6 +7,9 @@ import { Card } from './card';
 import { Icon } from './icon';
 import { RaisedPressable, type RaisedPressableProps } from './raised-pressable';
 import { Text } from './text';
+
+/** `trailing` moves below the title when it would leave the title less than this. */
+const MIN_TEXT_WIDTH = 112;
 
 interface RowProps extends RaisedPressableProps {
   title: string;
@@ -27,21 +30,24 @@ export function Row({
   children,
   ...pressableProps
 }: RowProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       <View style={styles.line}>
         {leading}
-        <View style={styles.texts}>
-          <Text variant="rowTitle" numberOfLines={3}>
-            {title}
-          </Text>
-          {!!subtitle && (
-            <Text variant="caption" color="textSecondary" numberOfLines={3}>
-              {subtitle}
+        <View style={styles.wrappingLine}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <Text variant="rowTitle" numberOfLines={3}>
+              {title}
             </Text>
-          )}
+            {!!subtitle && (
+              <Text variant="caption" color="textSecondary" numberOfLines={5}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {!!trailing && <View style={styles.trailing}>{trailing}</View>}
         </View>
-        {!!trailing && <View style={styles.trailing}>{trailing}</View>}
         {showsChevron && <Icon name="chevron-forward" size={20} />}
       </View>
       {children}
@@ -64,6 +70,14 @@ export function Row({
 const styles = StyleSheet.create({
   face: { minHeight: 60, justifyContent: 'center', padding: spacing.md, gap: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  texts: { flex: 1 },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '50%' },
+  wrappingLine: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: 6,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, flexShrink: 1 },
 });

@@ -64,7 +64,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radius.control },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.control,
+  },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.xs },
   pressed: { opacity: 0.6 },
   segment: {

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { isConnectionError, translateError } from '@/services/api/errors';
@@ -8,6 +8,9 @@ import { isConnectionError, translateError } from '@/services/api/errors';
 import { Button, type ButtonProps } from './button';
 import { Mascot, type MascotPose } from './mascot';
 import { Text } from './text';
+
+/** Below this window height a smaller mascot keeps the action on screen. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps extends PropsWithChildren {
   pose?: MascotPose;
@@ -17,9 +20,11 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 export function EmptyState({ pose = 'idle', title, message, action, children }: EmptyStateProps) {
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
   return (
-    <View style={styles.state}>
-      <Mascot pose={pose} size={136} />
+    <View style={[styles.state, isShort && styles.short]}>
+      <Mascot pose={pose} size={isShort ? 96 : 136} />
       <Text role="heading" variant="prompt" align="center">
         {title}
       </Text>
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
+  short: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   action: { minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
 });

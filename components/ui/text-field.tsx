@@ -56,7 +56,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, isRtl } = useTheme();
   const { formatNumber } = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -117,6 +117,8 @@ export function TextField({
             inputProps.multiline && styles.multiline,
             (isChinese || hasChinese) && styles.chineseFont,
             isChinese && styles.chineseSize,
+            // Typed text takes the direction of its script; the placeholder that of the interface.
+            isRtl && text === '' && styles.rightToLeft,
             style,
           ]}
         />
@@ -199,6 +201,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
+  rightToLeft: { writingDirection: 'rtl' },
   chineseFont: { fontFamily: fonts.chinese },
   chineseSize: { fontSize: 19 },
   button: {

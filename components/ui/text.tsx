@@ -7,9 +7,16 @@ import {
 } from 'react-native';
 
 import type { Language } from '@/constants/languages';
-import { fonts, typography, type ColorName, type TextVariant } from '@/constants/theme';
+import {
+  fonts,
+  systemFonts,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { splitDisplayRuns } from '@/services/script-runs';
+import { needsSystemFont } from '@/utils/text';
 
 type TextAlignment = 'start' | 'center' | 'end';
 
@@ -54,12 +61,14 @@ export function Text({
   const { colors, language, isRtl } = useTheme();
   const runs = typeof children === 'string' ? splitDisplayRuns(children, language) : [];
   const isAllChinese = runs.length === 1 && runs[0]?.isChinese;
+  const usesSystemFont = runs.some((run) => !run.isChinese && needsSystemFont(run.text));
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],
+        usesSystemFont && systemFonts[typography[variant].fontFamily],
         { color: colors[color], textAlign: resolveTextAlign(align, isRtl) },
         // Tracking breaks the joins between Arabic letters.
         isRtl && styles.untracked,
@@ -75,6 +84,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  chinese: { fontFamily: fonts.chinese },
+  chinese: { fontFamily: fonts.chinese, fontWeight: 'normal' },
   untracked: { letterSpacing: 0 },
 });

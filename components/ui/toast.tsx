@@ -33,14 +33,14 @@ export function ToastView() {
   }, [toast]);
 
   if (!toast) return null;
-  const { text, background } = getToneColors(colors, toast.tone);
+  const borderColor = getToneColors(colors, toast.tone).text;
   return (
     <View style={[styles.layer, { top: insets.top + spacing.sm }]}>
       <Animated.View
         key={toast.message}
         role="status"
         entering={FadeInUp.duration(durations.normal)}
-        style={[styles.toast, { backgroundColor: background, borderColor: text }]}
+        style={[styles.toast, { backgroundColor: colors.surface, borderColor }]}
       >
         <Icon name={ICONS[toast.tone]} color={toast.tone} />
         <Text variant="bodyStrong" style={styles.message}>

@@ -24,7 +24,7 @@ export function CharacterTiles({ characters, size, selectedIndex, onPress }: Cha
           key={index}
           role="button"
           aria-label={t('strokes.openCharacter', { character })}
-          aria-selected={index === selectedIndex}
+          accessibilityState={{ selected: index === selectedIndex }}
           onPress={() => onPress(index)}
           style={({ pressed }) => [
             styles.tile,

@@ -26,7 +26,7 @@ export function WordRow({ text, pinyin, meaning, action }: WordRowProps) {
       >
         <View style={styles.headword}>
           <Text style={styles.characters}>{text}</Text>
-          <Text variant="rowTitle" color="link">
+          <Text variant="rowTitle" color="link" style={styles.pinyin}>
             {pinyin}
           </Text>
         </View>
@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
   face: { paddingVertical: spacing.sm, paddingHorizontal: 14 },
   withAction: { paddingEnd: MIN_TOUCH_SIZE + spacing.sm },
   headword: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
-  characters: { fontSize: 26, lineHeight: 35 },
+  characters: { flexShrink: 1, fontSize: 26, lineHeight: 35 },
+  pinyin: { flexShrink: 1 },
   action: {
     position: 'absolute',
     top: 0,

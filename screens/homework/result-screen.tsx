@@ -62,7 +62,7 @@ export function ResultScreen({ route, navigation }: ScreenProps<'Result'>) {
       headerEnd={<PinyinToggle />}
       footer={renderFooter()}
     >
-      <ResultItems result={result} />
+      <ResultItems result={result} onRefresh={submission && query.refetch} />
     </Screen>
   );
 }
