@@ -29,6 +29,8 @@ export default defineConfig({
     baseURL: APP_URL,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    // Compressing the bundle for each page would cost Metro more than sending it over loopback.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     permissions: ['clipboard-read', 'clipboard-write'],

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { App } from '@/App';
 import { configureApi, resolveApiUrl } from '@/services/api/client';
 import type { Device } from '@/services/device/types';
+import { applyLanguage } from '@/services/i18n';
 
 import { attachFakeApi } from './fake-api/attach-fake-api';
 
@@ -27,5 +28,8 @@ function createDevice(): Device {
 configureApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl() });
 
 const device = process.env.EXPO_PUBLIC_FAKE_API ? attachFakeApi(createDevice()) : createDevice();
+
+// Browser tests switch the language of an open screen, which saves a page load per language.
+Object.assign(globalThis, { applyLanguage });
 
 registerRootComponent(() => createElement(App, { device }));

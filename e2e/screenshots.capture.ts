@@ -1,24 +1,30 @@
-import { createTranslator, listScreenStates, waitUntilSettled } from './support/catalogue';
+import { listScreenStates, openScreenState } from './support/catalogue';
 import { test } from './support/fixtures';
+import { switchLanguage, switchTheme, switchViewport } from './support/variants';
 
-const viewport = process.env.SCREENSHOT_VIEWPORT ?? '390x844';
-const colorScheme = process.env.SCREENSHOT_THEME === 'dark' ? 'dark' : 'light';
-const language = process.env.SCREENSHOT_LANGUAGE ?? 'en';
-const [width = 390, height = 844] = viewport.split('x').map(Number);
-const outputDirectory = `screenshots/${viewport}-${colorScheme}-${language}`;
+const viewports = (process.env.SCREENSHOT_VIEWPORT ?? '390x844,320x568').split(',');
+const themes = (process.env.SCREENSHOT_THEME ?? 'light,dark').split(',');
+const languages = (process.env.SCREENSHOT_LANGUAGE ?? 'en,de,ar').split(',');
 
 test.use({
-  viewport: { width, height },
-  colorScheme,
-  language,
+  contextOptions: { reducedMotion: 'reduce' },
   deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
 });
 
-for (const { name, open } of listScreenStates()) {
-  test(name, async ({ page, openApp }) => {
-    const context = { page, openApp, t: await createTranslator(language) };
-    await open(context);
-    await waitUntilSettled(context, name);
-    await page.screenshot({ path: `${outputDirectory}/${name.replace('/', '-')}.png` });
+for (const state of listScreenStates()) {
+  test(state.name, async ({ page, openApp }) => {
+    await openScreenState(state, { page, openApp });
+    const fileName = `${state.name.replace('/', '-')}.png`;
+    for (const language of languages) {
+      await switchLanguage(page, language);
+      for (const theme of themes) {
+        await switchTheme(page, theme);
+        for (const viewport of viewports) {
+          await switchViewport(page, viewport);
+          const path = `screenshots/${viewport}-${theme}-${language}/${fileName}`;
+          await page.screenshot({ path });
+        }
+      }
+    }
   });
 }

@@ -1,4 +1,5 @@
 // Usage: npm run screenshots -- [PATTERN...] [--viewport 320x568] [--theme dark] [--language de]
+// Each option takes a comma-separated list; every combination is captured.
 import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 

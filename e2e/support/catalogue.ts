@@ -8,13 +8,14 @@ import { resources } from '@/locales/resources';
 
 import { API_URL } from './environment';
 import { expect, type OpenOptions } from './fixtures';
+import { waitUntilStable } from './variants';
 
 type Namespace = keyof (typeof resources)['en'];
 
 export interface StateContext {
   page: Page;
   openApp: (options?: OpenOptions) => Promise<Page>;
-  /** Finds controls in any language: `t('auth:signIn')`. */
+  /** Finds controls by translation key: `t('auth:signIn')`. */
   t: TFunction<['common', ...Namespace[]]>;
 }
 
@@ -33,18 +34,20 @@ export function listScreenStates() {
   });
 }
 
-export async function createTranslator(language: string): Promise<StateContext['t']> {
-  const options = { resources, lng: language, fallbackLng: 'en', defaultNS: 'common' };
-  return createInstance().init({ ...options, interpolation: { escapeValue: false } });
-}
-
-/** Waits until no skeleton is on screen, unless the state's name says that it is loading. */
-export async function waitUntilSettled({ page, t }: StateContext, stateName: string) {
-  if (!stateName.includes('loading')) {
+/** Brings `state` on screen in English and waits until only a "loading" state has a skeleton. */
+export async function openScreenState(
+  { name, open }: ReturnType<typeof listScreenStates>[number],
+  { page, openApp }: Omit<StateContext, 't'>,
+): Promise<void> {
+  const options = { resources, lng: 'en', defaultNS: 'common' };
+  const t = await createInstance().init({ ...options, interpolation: { escapeValue: false } });
+  // Metro's sockets carry hot reloads, and warnings that it is slow to symbolicate.
+  await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  await open({ page, openApp, t });
+  if (!name.includes('loading')) {
     await expect(page.getByRole('progressbar', { name: t('loading'), exact: true })).toHaveCount(0);
   }
-  // Lets scores count up and sheets slide in.
-  await page.waitForTimeout(600);
+  await waitUntilStable(page);
 }
 
 function matchApiPath(path: RegExp) {

@@ -12,6 +12,8 @@ const IGNORED_MESSAGES = [
   // react-native-actionsheet
   /componentWillReceiveProps has been renamed/,
   /`useNativeDriver`/,
+  // Reanimated
+  /Reduced motion setting is enabled/,
   // React Navigation
   /props\.pointerEvents is deprecated/,
 ];
