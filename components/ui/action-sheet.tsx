@@ -11,6 +11,8 @@ import { useTheme } from '@/hooks/use-theme';
 import { Text } from './text';
 
 const ROW_HEIGHT = 54;
+/** iOS refuses to present a modal or a picker until it has dismissed the sheet's own modal. */
+const ACTION_DELAY_MS = 100;
 
 function renderOption(label: string, color: ColorName) {
   return (
@@ -68,7 +70,7 @@ export function ActionSheet({
       buttonUnderlayColor={colors.selected}
       onPress={(index) => {
         onClose();
-        actions[index]?.onPress();
+        setTimeout(() => actions[index]?.onPress(), ACTION_DELAY_MS);
       }}
       styles={{
         overlay: { opacity: 1, backgroundColor: colors.scrim },
