@@ -18,6 +18,7 @@ const (
 	socketWriteTimeout      = 10 * time.Second
 	socketHeartbeatInterval = 25 * time.Second
 	maxSocketMessageBytes   = 2 << 10
+	socketBufferBytes       = 256
 	closeCodeUnauthorized   = 4401
 )
 
@@ -26,6 +27,8 @@ var errSubscriptionClosed = errors.New("event subscription closed")
 // streamEvents serves GET /events.
 func (s *Server) streamEvents(c *gin.Context) {
 	upgrader := websocket.Upgrader{
+		ReadBufferSize:  socketBufferBytes,
+		WriteBufferSize: socketBufferBytes,
 		// The token in the first message authenticates, not a cookie, so another origin gains nothing.
 		CheckOrigin: func(*http.Request) bool { return true },
 		Error: func(http.ResponseWriter, *http.Request, int, error) {
@@ -36,10 +39,16 @@ func (s *Server) streamEvents(c *gin.Context) {
 	if err != nil {
 		return
 	}
+	// Returning frees the request and its 8 KB of buffers, which thousands of sockets would otherwise hold.
+	go s.runSocket(socket)
+}
+
+// runSocket serves socket until the client, its session or the event bus ends, and closes it.
+func (s *Server) runSocket(socket *websocket.Conn) {
 	defer func() { _ = socket.Close() }()
 
 	closeCode := websocket.CloseTryAgainLater
-	refusal, isRefused := errors.AsType[*apperror.Error](s.serveSocket(c.Request.Context(), socket))
+	refusal, isRefused := errors.AsType[*apperror.Error](s.serveSocket(context.Background(), socket))
 	if isRefused && refusal.Kind == apperror.KindUnauthorized {
 		closeCode = closeCodeUnauthorized
 	}
@@ -93,13 +102,13 @@ func readSocketToken(socket *websocket.Conn) (string, error) {
 	return message.Token, socket.SetReadDeadline(time.Time{})
 }
 
-func waitForEvent(received <-chan events.Event) (events.Event, error) {
+func waitForEvent(received <-chan *events.Event) (events.Event, error) {
 	select {
 	case event, isOpen := <-received:
 		if !isOpen {
-			return event, errSubscriptionClosed
+			return events.Event{}, errSubscriptionClosed
 		}
-		return event, nil
+		return *event, nil
 	case <-time.After(socketHeartbeatInterval):
 		return events.Event{Type: events.Heartbeat}, nil
 	}

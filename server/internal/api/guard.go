@@ -118,8 +118,14 @@ func validateRequest(c *gin.Context, entry operation) error {
 			return err
 		}
 	}
+	request := c.Request
+	if entry.validation.ExcludeRequestBody {
+		// The validator's security check reads even an excluded body into memory.
+		request = request.WithContext(request.Context())
+		request.Body = http.NoBody
+	}
 	err := openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
-		Request: c.Request, PathParams: pathParams, QueryParams: query, Route: entry.route, Options: entry.validation,
+		Request: request, PathParams: pathParams, QueryParams: query, Route: entry.route, Options: entry.validation,
 	})
 	if isBodyTooLarge(err) {
 		return err

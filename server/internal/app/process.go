@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -16,9 +17,16 @@ import (
 	"tongzhuo/server/internal/config"
 )
 
+// defaultGCPercent halves the headroom that Go keeps above the live heap, most of which is the
+// dictionary and idle connections.
+const defaultGCPercent = 50
+
 // RunProcess runs the production server, configured by the environment, until SIGINT or SIGTERM.
 // It returns the exit status.
 func RunProcess() int {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	if err := runServer(logger); err != nil {
 		logger.Error("server stopped", "error", err)

@@ -10,6 +10,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -30,7 +31,8 @@ var ForUpdateAndReferences = clause.Locking{Strength: clause.LockingStrengthUpda
 
 // Open connects to url with a pool of poolSize connections. GORM takes timestamps from now.
 func Open(url string, poolSize int, now func() time.Time) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	dialector := postgres.New(postgres.Config{DSN: url, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerUUIDEncoding)}})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		// GORM's logger prints statements with their values. Errors are logged where they are handled.
 		Logger:                 logger.Discard,
 		NowFunc:                now,

@@ -16,7 +16,8 @@ import (
 )
 
 const (
-	publishTimeout     = time.Second
+	publishTimeout = time.Second
+	// subscriptionBuffer is allocated per socket, which is why subscriptions carry pointers.
 	subscriptionBuffer = 256
 )
 
@@ -62,7 +63,7 @@ type Bus struct {
 	logger  *slog.Logger
 
 	mutex         sync.Mutex
-	subscriptions map[uuid.UUID]map[chan Event]struct{}
+	subscriptions map[uuid.UUID]map[chan *Event]struct{}
 }
 
 // Open subscribes to Redis. Buses exchange events when they share channelPrefix; Redis channels ignore
@@ -72,7 +73,7 @@ func Open(ctx context.Context, client redis.UniversalClient, channelPrefix strin
 		redis:         client,
 		channel:       channelPrefix + ":events",
 		logger:        logger,
-		subscriptions: map[uuid.UUID]map[chan Event]struct{}{},
+		subscriptions: map[uuid.UUID]map[chan *Event]struct{}{},
 	}
 	bus.pubSub = client.Subscribe(ctx, bus.channel)
 	if _, err := bus.pubSub.Receive(ctx); err != nil {
@@ -106,12 +107,12 @@ func (b *Bus) Publish(ctx context.Context, userIDs []uuid.UUID, event Event) {
 }
 
 // Subscribe returns the events of userID until unsubscribe is called or the channel is closed.
-func (b *Bus) Subscribe(userID uuid.UUID) (received <-chan Event, unsubscribe func()) {
-	subscription := make(chan Event, subscriptionBuffer)
+func (b *Bus) Subscribe(userID uuid.UUID) (received <-chan *Event, unsubscribe func()) {
+	subscription := make(chan *Event, subscriptionBuffer)
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	if b.subscriptions[userID] == nil {
-		b.subscriptions[userID] = map[chan Event]struct{}{}
+		b.subscriptions[userID] = map[chan *Event]struct{}{}
 	}
 	b.subscriptions[userID][subscription] = struct{}{}
 	return subscription, func() {
@@ -145,7 +146,7 @@ func (b *Bus) deliverPayload(payload string) {
 	for _, userID := range message.UserIDs {
 		for subscription := range b.subscriptions[userID] {
 			select {
-			case subscription <- message.Event:
+			case subscription <- &message.Event:
 			default:
 				b.closeSubscription(userID, subscription)
 			}
@@ -164,7 +165,7 @@ func (b *Bus) closeAllSubscriptions() {
 }
 
 // closeSubscription requires b.mutex and does nothing for a subscription that is already closed.
-func (b *Bus) closeSubscription(userID uuid.UUID, subscription chan Event) {
+func (b *Bus) closeSubscription(userID uuid.UUID, subscription chan *Event) {
 	if _, isOpen := b.subscriptions[userID][subscription]; !isOpen {
 		return
 	}

@@ -26,7 +26,7 @@ func openBus(t *testing.T, channelPrefix string) *events.Bus {
 	return bus
 }
 
-func receiveEvent(t *testing.T, received <-chan events.Event) (event events.Event, isOpen bool) {
+func receiveEvent(t *testing.T, received <-chan *events.Event) (event *events.Event, isOpen bool) {
 	t.Helper()
 	select {
 	case event, isOpen = <-received:
@@ -44,7 +44,7 @@ func TestEventReachesSubscriberOnAnotherInstance(t *testing.T) {
 	openBus(t, prefix).Publish(t.Context(), []uuid.UUID{userID}, expected)
 
 	event, _ := receiveEvent(t, received)
-	assert.Equal(t, expected, event)
+	assert.Equal(t, expected, *event)
 }
 
 func TestSubscriberGetsNoEventOfAnotherUser(t *testing.T) {

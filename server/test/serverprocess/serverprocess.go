@@ -9,6 +9,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"net/http"
 	"os"
 	"os/exec"
 	"runtime/pprof"
@@ -58,7 +59,7 @@ type Process struct {
 	problems bytes.Buffer
 }
 
-// Start returns once the server listens. Of the caller's own variables, the server gets only those
+// Start returns once the server answers. Of the caller's own variables, the server gets only those
 // of libpq and the Go runtime, so it reaches no real provider or mail server.
 func Start(environment map[string]string) (*Process, error) {
 	executable, err := os.Executable()
@@ -85,7 +86,13 @@ func Start(environment map[string]string) (*Process, error) {
 		return nil, fmt.Errorf("server exited at start: %w\n%s", process.wait(), process.ReadProblems())
 	}
 	process.URL = "http://" + address
-	return process, nil
+	// The server accepts connections before it has loaded the dictionary, and answers afterwards.
+	response, err := http.Get(process.URL + "/health")
+	if err != nil {
+		process.Kill()
+		return nil, fmt.Errorf("server does not answer: %w\n%s", err, process.ReadProblems())
+	}
+	return process, response.Body.Close()
 }
 
 func buildEnvironment(environment map[string]string) []string {
