@@ -5,7 +5,7 @@ import type { Language } from '@/constants/languages';
 import { useDevice } from '@/contexts/device-context';
 import { useSession } from '@/contexts/session-context';
 import type { SignInValues, SignUpValues } from '@/services/account-forms';
-import { api, createFetch, unwrap, type Schemas } from '@/services/api/client';
+import { api, createFetch, unwrap, unwrapFile, type Schemas } from '@/services/api/client';
 import { resolveLanguage } from '@/services/i18n';
 import { preferencesStore, updatePreferences } from '@/services/preferences';
 import type { Session } from '@/services/session-storage';
@@ -67,8 +67,10 @@ export function useAccount() {
       unwrap(api.PUT('/account/password', { body })),
     async exportData(title: string) {
       const fetch = createFetch({ timeoutMs: EXPORT_TIMEOUT_MS });
-      const archive = await unwrap(api.GET('/account/export', { parseAs: 'arrayBuffer', fetch }));
-      const uri = await files.writeTemporary(EXPORT_FILE_NAME, new Uint8Array(archive));
+      const archive = await unwrapFile(
+        api.GET('/account/export', { parseAs: 'arrayBuffer', fetch }),
+      );
+      const uri = await files.writeTemporary(EXPORT_FILE_NAME, archive);
       await sharing.shareFile(uri, { mimeType: 'application/zip', title });
     },
     /** Works offline: the token leaves the device whether or not the server hears of it. */

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/contexts/device-context';
-import { api, unwrap, type Schemas } from '@/services/api/client';
+import { api, unwrap, unwrapFile, type Schemas } from '@/services/api/client';
 import { CURSOR_PAGING, listPageItems } from '@/services/api/paging';
 import { homeworkKeys } from '@/services/sync/query-keys';
 import { showErrorToast } from '@/services/toast';
@@ -35,13 +35,13 @@ export function useExportGradebook({ id, name }: Schemas['Class']) {
   return useMutation({
     async mutationFn() {
       const query = { studentLabel: t('gradebook.student'), meanLabel: t('gradebook.mean') };
-      const workbook = await unwrap(
+      const workbook = await unwrapFile(
         api.GET('/classes/{id}/gradebook.xlsx', {
           params: { path: { id }, query },
           parseAs: 'arrayBuffer',
         }),
       );
-      const uri = await files.writeTemporary(`${name}.xlsx`, new Uint8Array(workbook));
+      const uri = await files.writeTemporary(`${name}.xlsx`, workbook);
       await sharing.shareFile(uri, { mimeType: XLSX_TYPE, title: t('gradebook.export') });
     },
     onError: showErrorToast,

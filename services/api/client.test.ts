@@ -7,6 +7,7 @@ import {
   resolveApiUrl,
   setApiCredentials,
   unwrap,
+  unwrapFile,
   type Fetch,
 } from './client';
 import { ApiError, translateError } from './errors';
@@ -75,4 +76,12 @@ describe('translateError', () => {
       expected,
     );
   });
+});
+
+it('rejects a file that is shorter than its Content-Length', async () => {
+  const response = new Response('', { headers: { 'Content-Length': '10' } });
+
+  const file = unwrapFile(Promise.resolve({ data: new ArrayBuffer(4), response }));
+
+  await expect(file).rejects.toMatchObject({ code: 'network' });
 });

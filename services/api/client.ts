@@ -92,3 +92,16 @@ export async function unwrap<Data>(
   const proxyError = { code: PROXY_ERROR_CODE, message: `HTTP status ${response.status}` };
   throw new ApiError(response.status, isErrorBody(error) ? error : proxyError);
 }
+
+/** `unwrap` for a file. On Android, expo/fetch reports a body that was cut off as complete. */
+export async function unwrapFile(
+  request: Promise<{ data?: ArrayBuffer; error?: unknown; response: Response }>,
+): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await unwrap(request));
+  const expectedLength = Number((await request).response.headers.get('Content-Length'));
+  if (bytes.length < expectedLength) {
+    const message = `received ${bytes.length} of ${expectedLength} bytes`;
+    throw new ApiError(0, { code: 'network', message });
+  }
+  return bytes;
+}

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { MAX_STORED_LENGTH } from './persisted-store';
+import { homeworkKeys } from './query-keys';
 
 import { ApiError } from '@/services/api/errors';
 
@@ -33,11 +34,21 @@ export function createUserQueryClient(): QueryClient {
   });
 }
 
-/** Serializes the most recently fetched queries that fit in `MAX_STORED_LENGTH`. */
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** Homework comes first, so that other screens never push it out, and then the most recently fetched. */
+function compareByPriority(first: StoredQuery, second: StoredQuery): number {
+  const rankQuery = ({ queryKey }: StoredQuery) => (queryKey[0] === homeworkKeys.all[0] ? 0 : 1);
+  return (
+    rankQuery(first) - rankQuery(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
+}
+
+/** Serializes the queries that fit in `MAX_STORED_LENGTH`, in order of priority. */
 export function serializeCache(client: PersistedClient): string {
   let remainingLength = MAX_STORED_LENGTH;
   const queries = [...client.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort(compareByPriority)
     // A failed refetch leaves the data usable, and its error cannot be serialized.
     .map((query) => ({
       ...query,

@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"errors"
 
 	"tongzhuo/server/internal/database"
 )
@@ -48,5 +49,13 @@ func (s *Server) DeleteAccount(ctx context.Context, request DeleteAccountRequest
 func (s *Server) ExportAccount(ctx context.Context, _ ExportAccountRequestObject) (ExportAccountResponseObject, error) {
 	ctx, user := getCaller(ctx)
 	archive, err := s.UserData.Export(ctx, user)
-	return ExportAccount200ApplicationZipResponse{Body: archive}, err
+	if err != nil {
+		return nil, err
+	}
+	// The length lets the app tell a download that was cut off from a complete one.
+	info, err := archive.Stat()
+	if err != nil {
+		return nil, errors.Join(err, archive.Close())
+	}
+	return ExportAccount200ApplicationZipResponse{Body: archive, ContentLength: info.Size()}, nil
 }

@@ -52,7 +52,7 @@ type snapshot struct {
 
 // Export returns a ZIP archive of data/TABLE.json and files/NAME entries; the caller closes it.
 // The archive is completed on disk first, so a failure is an error and not a truncated download.
-func (s *Service) Export(ctx context.Context, user *model.User) (io.ReadCloser, error) {
+func (s *Service) Export(ctx context.Context, user *model.User) (*os.File, error) {
 	if err := s.limiter.CountAttempt(ctx, exportRule, user.ID.String()); err != nil {
 		return nil, err
 	}
