@@ -13,7 +13,8 @@ from torch import nn
 from tones import INPUT_COUNT, NO_VOTES, TONE_COUNT, VARIANT_COUNT, Sequence, build_batch, cut_word, load_sequences
 from weights import export_convolution, write_tensors
 
-SEED = 1
+# One network per seed. Inference averages their outputs.
+SEEDS = (1, 2, 3)
 FOLD_COUNT = 4
 CHANNEL_COUNT = 128
 KERNEL_SIZES = (1, 3, 1, 3, 1)
@@ -57,9 +58,9 @@ def compute_loss(outputs: torch.Tensor, spoken_tones: torch.Tensor, votes: torch
     return (tone_loss + expert_loss + 0.02 * (votes <= 0) * other_losses.sum(1)).mean()
 
 
-def train(network: ToneNetwork, pools: dict, mixture: dict[str, int], step_count: int, learning_rate: float) -> None:
-    random = np.random.default_rng([SEED, step_count])
-    torch.manual_seed(SEED)
+def train(network: ToneNetwork, pools: dict, mixture: dict[str, int], step_count: int, learning_rate: float, seed: int) -> None:
+    random = np.random.default_rng([seed, step_count])
+    torch.manual_seed(seed)
     optimizer = torch.optim.AdamW(network.parameters(), learning_rate, weight_decay=0.1, fused=True)
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, learning_rate, step_count, pct_start=0.05)
     network.train()
@@ -97,22 +98,27 @@ def export(network: ToneNetwork, path: Path) -> None:
     write_tensors(path, tensors)
 
 
+def train_member(work_directory: Path, sequences: list[Sequence], seed: int) -> None:
+    pools = build_native_pools(sequences)
+    torch.manual_seed(seed)
+    native_network = ToneNetwork()
+    train(native_network, pools, NATIVE_MIXTURE, NATIVE_STEP_COUNT, 3e-3, seed)
+    for fold in [*range(FOLD_COUNT), None]:
+        network = copy.deepcopy(native_network)
+        learners = [item for item in sequences if item.clip["split"] == "learner" and item.clip["fold"] != fold]
+        train(network, pools | {"learner": learners}, ADAPTATION_MIXTURE, ADAPTATION_STEP_COUNT, 1.2e-3, seed)
+        model_directory = work_directory / "models" / ("final" if fold is None else f"fold-{fold}")
+        export(network, model_directory / f"tone-{seed}.bin")
+    torch.save(network.state_dict(), work_directory / f"tone-final-{seed}.pt")
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("work_directory", type=Path)
     work_directory = parser.parse_args().work_directory
     sequences = [sequence for variant in range(VARIANT_COUNT) for sequence in load_sequences(work_directory, variant)]
-    pools = build_native_pools(sequences)
-    torch.manual_seed(SEED)
-    native_network = ToneNetwork()
-    train(native_network, pools, NATIVE_MIXTURE, NATIVE_STEP_COUNT, 3e-3)
-    for fold in [*range(FOLD_COUNT), None]:
-        network = copy.deepcopy(native_network)
-        learners = [item for item in sequences if item.clip["split"] == "learner" and item.clip["fold"] != fold]
-        train(network, pools | {"learner": learners}, ADAPTATION_MIXTURE, ADAPTATION_STEP_COUNT, 1.2e-3)
-        model_directory = work_directory / "models" / ("final" if fold is None else f"fold-{fold}")
-        export(network, model_directory / "tone.bin")
-    torch.save(network.state_dict(), work_directory / "tone-final.pt")
+    for seed in SEEDS:
+        train_member(work_directory, sequences, seed)
 
 
 if __name__ == "__main__":

@@ -41,7 +41,7 @@ type Evidence struct {
 
 // CollectEvidence measures every spoken syllable and the utterance as a whole.
 func (m *Model) CollectEvidence(utterance *Utterance, profile PitchProfile) Evidence {
-	toneOutputs := m.tone.Infer(utterance.BuildToneInputs(profile))
+	toneOutputs := m.inferTones(utterance.BuildToneInputs(profile))
 	syllables := make([]SyllableEvidence, len(utterance.spokenIndexes))
 	for row, index := range utterance.spokenIndexes {
 		syllables[row].measureTone(toneOutputs.GetRow(row), utterance.reference.syllables[index])

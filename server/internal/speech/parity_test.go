@@ -44,7 +44,7 @@ func TestToneInferenceMatchesTheTrainer(t *testing.T) {
 	tensors := loadParityTensors(t)
 	require.Equal(t, toneInputCount, tensors["tone_inputs"].Shape[1])
 
-	outputs := getEmbeddedModel().tone.Infer(convertToMatrix(tensors["tone_inputs"]))
+	outputs := getEmbeddedModel().inferTones(convertToMatrix(tensors["tone_inputs"]))
 
 	assert.InDeltaSlice(t, tensors["tone_logits"].Values, outputs.Values, 1e-3)
 }
