@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useDevice } from '@/contexts/device-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Schemas } from '@/services/api/client';
 import { showToast } from '@/services/toast';
 
@@ -22,6 +23,7 @@ export function TranslationCard({ translation }: { translation: Schemas['Transla
   const { clipboard } = useDevice();
   const { result, meaning, sourceLangName } = translation;
   const words = translation.annotations[result];
+  useAnnouncement(result);
 
   async function copyResult() {
     await clipboard.setText(result);
@@ -29,7 +31,7 @@ export function TranslationCard({ translation }: { translation: Schemas['Transla
   }
 
   return (
-    <Card testID="translation" aria-live="polite" style={styles.card}>
+    <Card testID="translation" style={styles.card}>
       <View style={styles.row}>
         <View style={styles.badges}>
           {!!sourceLangName && (

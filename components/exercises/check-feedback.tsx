@@ -1,12 +1,12 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Exercise } from './types';
 
 import { Mascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { FULL_SCORE } from '@/utils/objective-scoring';
 
 const TITLE_KEYS = {
@@ -24,7 +24,7 @@ export function CheckFeedback({ exercise, score }: { exercise: Exercise; score: 
   const { t } = useTranslation('exercise');
   const tone = getFeedbackTone(score);
   const title = t(TITLE_KEYS[tone], { score });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <View style={styles.feedback}>

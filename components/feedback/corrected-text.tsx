@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DirectionView } from '@/components/ui/direction-view';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { getToneColors, spacing } from '@/constants/theme';
@@ -39,9 +40,11 @@ function SegmentLine({ segments, tone, accessibilityLabel }: SegmentLineProps) {
 /** A learner's own text, at the size of a correction. */
 export function LearnerText({ text }: { text: string }) {
   return (
-    <Text selectable style={styles.text}>
-      {text}
-    </Text>
+    <DirectionView direction="ltr">
+      <Text selectable style={styles.text}>
+        {text}
+      </Text>
+    </DirectionView>
   );
 }
 
@@ -51,7 +54,7 @@ export function CorrectedText({ original, suggestion }: { original: string; sugg
   const diff = useMemo(() => diffTexts(original, suggestion), [original, suggestion]);
   if (original === suggestion) return <LearnerText text={original} />;
   return (
-    <View style={styles.lines}>
+    <DirectionView direction="ltr" style={styles.lines}>
       <SegmentLine
         segments={diff.original}
         tone="danger"
@@ -67,7 +70,7 @@ export function CorrectedText({ original, suggestion }: { original: string; sugg
           accessibilityLabel={t('feedback.suggestion', { text: suggestion })}
         />
       </View>
-    </View>
+    </DirectionView>
   );
 }
 

@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { OUTLINE_WIDTH, radius } from '@/constants/theme';
 import { useDevice } from '@/contexts/device-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePermission } from '@/hooks/use-permission';
 import { useTheme } from '@/hooks/use-theme';
 import { showErrorToast } from '@/services/toast';
@@ -18,6 +19,7 @@ export function JoinCodeScanner({ onCode }: { onCode(code: string): void }) {
   const { CameraView } = useDevice();
   const { status, request, openSettings } = usePermission('camera');
   const [problem, setProblem] = useState<'notClassCode' | 'cameraFailed'>();
+  useAnnouncement(problem && t(`join.${problem}`));
 
   useEffect(() => {
     request().catch(showErrorToast);
@@ -51,7 +53,7 @@ export function JoinCodeScanner({ onCode }: { onCode(code: string): void }) {
           />
         )}
       </View>
-      <Text color={problem ? 'danger' : 'textSecondary'} align="center" aria-live="polite">
+      <Text color={problem ? 'danger' : 'textSecondary'} align="center">
         {t(`join.${problem ?? 'scanHint'}`)}
       </Text>
     </>

@@ -8,6 +8,7 @@ import { Mascot } from '@/components/ui/mascot';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { Text } from '@/components/ui/text';
 import { getScoreTone, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { isMarking } from '@/hooks/use-submission';
 import { useIsQueueWaiting } from '@/hooks/use-sync';
 import type { SubmissionResult } from '@/services/sync/submission-result';
@@ -58,13 +59,14 @@ interface ResultSummaryProps {
 }
 
 export function ResultSummary({ result, verdict }: ResultSummaryProps) {
-  const { t } = useTranslation('homework');
+  const { t } = useTranslation(['homework', 'common']);
   const { title, message } = useSummaryText(result);
   const { submission, score } = result;
+  useAnnouncement(score === undefined ? title : t('common:scoreOutOf100', { score }));
 
   return (
     <Card tone="panel">
-      <View style={styles.summary} testID="result-summary" aria-live="polite">
+      <View style={styles.summary} testID="result-summary">
         {score === undefined ? (
           <Mascot pose={submission?.state === 'failed' ? 'sad' : 'think'} size={80} />
         ) : (

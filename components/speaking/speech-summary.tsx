@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ScoreRing } from '@/components/ui/score-ring';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Schemas } from '@/services/api/client';
 import { GOOD_THRESHOLD, listProblems, PROBLEM_THRESHOLD } from '@/utils/speech-problems';
 
@@ -29,8 +29,7 @@ export function SpeechSummary({ result }: { result: Schemas['SpeechResult'] }) {
   const verdict = t(`verdict.${selectVerdict(result.overall, problems[0]?.score ?? 100)}`);
   const detail = items ? t('summary.toWorkOn', { items }) : t('summary.clean');
 
-  const announcement = `${t('common:scoreOutOf100', { score: result.overall })}. ${detail}`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(`${t('common:scoreOutOf100', { score: result.overall })}. ${detail}`);
 
   return (
     <View style={styles.summary}>

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { LearnerText } from '@/components/feedback/corrected-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
 import { useDevice } from '@/contexts/device-context';
 import { showErrorToast, showToast } from '@/services/toast';
 
@@ -17,9 +16,7 @@ export function CopyableText({ text }: { text: string }) {
 
   return (
     <Card tone="panel">
-      <Text selectable style={styles.text}>
-        {text}
-      </Text>
+      <LearnerText text={text} />
       <Button
         label={t('refused.copy')}
         icon="copy-outline"
@@ -30,5 +27,3 @@ export function CopyableText({ text }: { text: string }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ text: { fontSize: 18, lineHeight: 28 } });

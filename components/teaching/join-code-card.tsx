@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
 import { useDevice } from '@/contexts/device-context';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 import { showErrorToast, showToast } from '@/services/toast';
 import { buildJoinLink } from '@/utils/join-code';
@@ -22,6 +23,7 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
   const { colors } = useTheme();
   const { clipboard, sharing } = useDevice();
   const [isQrVisible, setIsQrVisible] = useState(false);
+  const tileVariant = useIsNarrow() ? 'button' : 'heading';
   const link = buildJoinLink(code);
 
   const copyCode = () =>
@@ -56,7 +58,7 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
                   key={index}
                   style={[styles.tile, { backgroundColor: colors.paper, borderColor: colors.ink }]}
                 >
-                  <Text variant="heading" color="ink" maxFontSizeMultiplier={1.2}>
+                  <Text variant={tileVariant} color="ink" maxFontSizeMultiplier={1.2}>
                     {character}
                   </Text>
                 </View>

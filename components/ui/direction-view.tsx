@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { ThemeContext } from '@/contexts/theme-context';
 import { useTheme } from '@/hooks/use-theme';
 
 interface DirectionViewProps extends ViewProps {
@@ -9,8 +11,14 @@ interface DirectionViewProps extends ViewProps {
 
 /** Sets the layout direction of its subtree, so that a change of language needs no restart. */
 export function DirectionView({ direction, style, ...viewProps }: DirectionViewProps) {
-  const { isRtl } = useTheme();
-  const dir = direction ?? (isRtl ? 'rtl' : 'ltr');
-  // react-native-web reads the `dir` prop; phones read the `direction` style.
-  return <View {...viewProps} {...{ dir }} style={[style, { direction: dir }]} />;
+  const theme = useTheme();
+  const dir = direction ?? (theme.isRtl ? 'rtl' : 'ltr');
+  // Text alignment and icons inside follow the subtree's direction.
+  const innerTheme = useMemo(() => ({ ...theme, isRtl: dir === 'rtl' }), [theme, dir]);
+  return (
+    <ThemeContext value={innerTheme}>
+      {/* react-native-web reads the `dir` prop; phones read the `direction` style. */}
+      <View {...viewProps} {...{ dir }} style={[style, { direction: dir }]} />
+    </ThemeContext>
+  );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, toneColorNames, type Tone } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
@@ -19,6 +20,7 @@ interface NoticeProps {
 
 /** A tinted panel with an icon or the mascot, a short message and an optional action. */
 export function Notice({ tone = 'neutral', icon, pose, title, message, action }: NoticeProps) {
+  useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   const color = tone === 'neutral' ? 'text' : toneColorNames[tone].text;
   return (
     <Card

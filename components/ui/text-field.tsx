@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 
 import { fonts, MIN_TOUCH_SIZE, OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTheme } from '@/hooks/use-theme';
 import { countCodePoints, splitScriptRuns } from '@/utils/text';
@@ -60,6 +61,7 @@ export function TextField({
   const { formatNumber } = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error && `${label}: ${error}`);
 
   const text = inputProps.value ?? '';
   const length = countCodePoints(text);

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { DirectionView } from '@/components/ui/direction-view';
 import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useTheme } from '@/hooks/use-theme';
 import type { Schemas } from '@/services/api/client';
 import { triggerHaptic } from '@/services/haptics';
@@ -59,6 +60,9 @@ export function StrokePractice({ character, strokes }: StrokePracticeProps) {
     return t(quiz.mistakes[quiz.index] ? 'strokes.retry' : 'strokes.draw', values);
   }
 
+  const progress = describeProgress();
+  useAnnouncement(progress);
+
   const inkColor = isTraced ? colors.success : colors.text;
   return (
     <>
@@ -82,13 +86,8 @@ export function StrokePractice({ character, strokes }: StrokePracticeProps) {
         </HanziWriter>
       </DirectionView>
       <StrokeSteps outlines={strokes.strokes} />
-      <Text
-        aria-live="polite"
-        variant="bodyStrong"
-        align="center"
-        color={isTraced ? 'success' : 'textSecondary'}
-      >
-        {describeProgress()}
+      <Text variant="bodyStrong" align="center" color={isTraced ? 'success' : 'textSecondary'}>
+        {progress}
       </Text>
       <ButtonRow>
         <Button
