@@ -15,7 +15,9 @@ export async function waitUntilStable(page: Page): Promise<void> {
     const observer = new MutationObserver(() => (stableFrames = -1));
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     for (let frame = 0; frame < maxFrames && stableFrames < 2; frame++) {
-      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      await new Promise(requestAnimationFrame);
+      // A deferred React render changes nothing until it commits, but it keeps the thread busy.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 250 }));
       stableFrames++;
     }
     observer.disconnect();
