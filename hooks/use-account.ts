@@ -19,6 +19,10 @@ export const PROFILE_KEY = ['profile'];
 const EXPORT_FILE_NAME = 'tongzhuo-data.zip';
 const EXPORT_TIMEOUT_MS = 300_000;
 const DELETION_TIMEOUT_MS = 60_000;
+/** Passwords are checked in turn, so the last of a school's 500 sign-ins waits longer than the default timeout. */
+const SIGN_IN_TIMEOUT_MS = 60_000;
+
+const signInFetch = createFetch({ timeoutMs: SIGN_IN_TIMEOUT_MS });
 
 function getDeviceTimeZone(): string | undefined {
   return getCalendars()[0].timeZone ?? undefined;
@@ -36,10 +40,10 @@ export function useAuthentication() {
   return {
     async signUp(values: SignUpValues) {
       const body = { ...values, uiLanguage, timeZone: getDeviceTimeZone() };
-      await enterSession(await unwrap(api.POST('/auth/signup', { body })));
+      await enterSession(await unwrap(api.POST('/auth/signup', { body, fetch: signInFetch })));
     },
     async signIn(body: SignInValues) {
-      await enterSession(await unwrap(api.POST('/auth/login', { body })));
+      await enterSession(await unwrap(api.POST('/auth/login', { body, fetch: signInFetch })));
     },
     requestResetCode: (email: string) =>
       unwrap(api.POST('/auth/password-reset', { body: { email } })),
