@@ -91,6 +91,8 @@ func (s *Service) listTrends(ctx context.Context, studentID uuid.UUID) ([]contra
 // ListResults returns one page of the work that student has handed in, newest first.
 func (s *Service) ListResults(ctx context.Context, student *model.User, page database.PageRequest) (contract.ResultPage, error) {
 	query := submission.SelectRecords(s.db.WithContext(ctx)).
+		// For a page of rows, PostgreSQL computes is_member by hashing every membership of the school.
+		Select("submissions.*, assignments.title AS assignment_title, assignments.due_at").
 		Where("submissions.student_id = ? AND submissions.submitted_at IS NOT NULL", student.ID)
 	records, nextCursor, err := database.FindPage(query, database.PageOrder[submission.Record]{
 		TimeColumn: "submissions.submitted_at", IDColumn: "submissions.id",

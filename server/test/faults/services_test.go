@@ -32,16 +32,13 @@ func createSocketDirectory(t *testing.T) string {
 	return directory
 }
 
-// findProgram skips the test when no pattern names a program, except in CI.
+// findProgram fails the test when the program is neither on PATH nor at fallbackPattern.
 func findProgram(t *testing.T, name, fallbackPattern string) string {
 	if path, err := exec.LookPath(name); err == nil {
 		return path
 	}
 	paths, _ := filepath.Glob(fallbackPattern)
-	if len(paths) == 0 {
-		require.Empty(t, os.Getenv("CI"), "%s is not installed", name)
-		t.Skipf("%s is not installed", name)
-	}
+	require.NotEmpty(t, paths, "%s is not installed", name)
 	return paths[len(paths)-1]
 }
 
