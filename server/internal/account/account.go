@@ -37,6 +37,7 @@ var (
 // Service manages accounts.
 type Service struct {
 	db        *gorm.DB
+	sessions  *sessionLoader
 	limiter   *ratelimit.Limiter
 	passwords *PasswordHasher
 	secretKey []byte
@@ -45,7 +46,7 @@ type Service struct {
 
 // NewService returns a Service that signs tokens with secretKey.
 func NewService(db *gorm.DB, limiter *ratelimit.Limiter, passwords *PasswordHasher, secretKey string, now func() time.Time) *Service {
-	return &Service{db: db, limiter: limiter, passwords: passwords, secretKey: []byte(secretKey), now: now}
+	return &Service{db: db, sessions: &sessionLoader{db: db}, limiter: limiter, passwords: passwords, secretKey: []byte(secretKey), now: now}
 }
 
 // SignUp creates an account and its first session.

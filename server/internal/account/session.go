@@ -10,7 +10,6 @@ import (
 
 	"tongzhuo/server/internal/apperror"
 	"tongzhuo/server/internal/contract"
-	"tongzhuo/server/internal/database"
 	"tongzhuo/server/internal/model"
 )
 
@@ -44,8 +43,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (*model.User, 
 	if err != nil {
 		return nil, uuid.Nil, errUnauthorized
 	}
-	user, err := database.TakeOptional[model.User](
-		s.db.WithContext(ctx).Where("id = (SELECT user_id FROM sessions WHERE sessions.id = ?)", sessionID))
+	user, err := s.sessions.loadUser(ctx, sessionID)
 	if err != nil {
 		return nil, uuid.Nil, fmt.Errorf("load session: %w", err)
 	}

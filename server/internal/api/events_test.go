@@ -40,9 +40,7 @@ func TestTeacherHearsOfHandedInWork(t *testing.T) {
 func TestStudentOnAnotherInstanceHearsOfReturnedWork(t *testing.T) {
 	t.Parallel()
 	first := testapp.Start(t)
-	second := testapp.StartWith(t, testapp.Options{Environment: map[string]string{
-		"DATABASE_URL": first.Config.DatabaseURL, "REDIS_PREFIX": first.Config.RedisPrefix, "SECRET_KEY": first.Config.SecretKey,
-	}})
+	second := first.StartSibling()
 	homework := first.CreateHomework(testapp.BuildChoice())
 	id := homework.HandIn(testapp.ChooseOption(0)).Submission.ID
 	stream := second.DialEvents(homework.Student.Token)

@@ -108,6 +108,22 @@ func TestHomeworkListCarriesTheAttempt(t *testing.T) {
 	assert.Equal(t, []contract.HomeworkItem{{Assignment: homework.Assignment, Submission: &result.Submission}}, page.Items)
 }
 
+func TestHomeworkListKeepsEachAttemptWithItsAssignment(t *testing.T) {
+	homework := testapp.Start(t).CreateHomework(testapp.BuildChoice())
+	correct := homework.HandIn(testapp.ChooseOption(0))
+	second := homework.Teacher.Publish(homework.Class, testapp.BuildChoice())
+	wrong := homework.Student.HandIn(second, testapp.ChooseOption(1))
+	unstarted := homework.Teacher.Publish(homework.Class, testapp.BuildChoice())
+
+	page := testapp.Call[contract.HomeworkPage](homework.Student, "GET", "/assignments", nil)
+
+	assert.ElementsMatch(t, []contract.HomeworkItem{
+		{Assignment: homework.Assignment, Submission: &correct.Submission},
+		{Assignment: second.Assignment, Submission: &wrong.Submission},
+		{Assignment: unstarted.Assignment},
+	}, page.Items)
+}
+
 func TestClassAssignmentsCountHandedInWork(t *testing.T) {
 	app := testapp.Start(t)
 	homework := app.CreateHomework(testapp.BuildChoice())

@@ -10,53 +10,7 @@ import (
 	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/database"
 	"tongzhuo/server/internal/model"
-	"tongzhuo/server/internal/submission"
 )
-
-type homeworkRow struct {
-	model.Assignment
-	ClassName string
-	SortTime  time.Time
-	// Attempt has a zero ID when the student has not started.
-	Attempt model.Submission `gorm:"embedded;embeddedPrefix:attempt_"`
-}
-
-// homeworkSortTime gives the whole list one descending key. Open work is mirrored past every
-// allowed due date, so it comes first and its earliest due date leads.
-const homeworkSortTime = `(CASE WHEN assignments.status = 'published' AND submissions.submitted_at IS NULL
-	THEN to_timestamp(1e11 - date_part('epoch', assignments.due_at)) ELSE assignments.due_at END)`
-
-const homeworkColumns = `assignments.*, classes.name AS class_name, ` + homeworkSortTime + ` AS sort_time,
-	submissions.id AS attempt_id, submissions.state AS attempt_state,
-	submissions.attempt_number AS attempt_attempt_number, submissions.answered_count AS attempt_answered_count,
-	submissions.started_at AS attempt_started_at, submissions.submitted_at AS attempt_submitted_at,
-	submissions.finished_at AS attempt_finished_at, submissions.total_score AS attempt_total_score,
-	submissions.teacher_score AS attempt_teacher_score, submissions.teacher_comment AS attempt_teacher_comment,
-	submissions.teacher_audio_id AS attempt_teacher_audio_id`
-
-var homeworkOrder = database.PageOrder[homeworkRow]{
-	TimeColumn: homeworkSortTime,
-	IDColumn:   "assignments.id",
-	GetKey:     func(row homeworkRow) (time.Time, uuid.UUID) { return row.SortTime, row.ID },
-}
-
-// ListHomework returns a student's assignments with their current attempts, in one query.
-func (s *Service) ListHomework(ctx context.Context, student *model.User, page database.PageRequest) (contract.HomeworkPage, error) {
-	query := submission.SelectVisibleAssignments(s.db.WithContext(ctx), student).
-		Select(homeworkColumns).
-		Joins(`LEFT JOIN submissions ON submissions.assignment_id = assignments.id
-			AND submissions.student_id = ? AND NOT submissions.is_superseded`, student.ID)
-	rows, nextCursor, err := database.FindPage(query, homeworkOrder, page)
-	items := database.MapRows(rows, func(row homeworkRow) contract.HomeworkItem {
-		item := contract.HomeworkItem{Assignment: presentAssignment(row.Assignment, row.ClassName)}
-		if attempt := row.Attempt; attempt.ID != uuid.Nil {
-			attempt.Kind, attempt.AssignmentID, attempt.StudentID = contract.SubmissionKindHomework, &row.ID, student.ID
-			item.Submission = new(s.submissions.PresentRecord(submission.Record{Submission: attempt, AssignmentTitle: row.Title, DueAt: row.DueAt}))
-		}
-		return item
-	})
-	return contract.HomeworkPage{Items: items, NextCursor: nextCursor}, err
-}
 
 type progressRow struct {
 	model.Assignment

@@ -33,6 +33,14 @@ type PageOrder[Row any] struct {
 
 // FindPage runs query for one page. The cursor that it returns is empty on the last page.
 func FindPage[Row any](query *gorm.DB, order PageOrder[Row], request PageRequest) ([]Row, string, error) {
+	return ReadPage(query, order, request, func(pageQuery *gorm.DB) (rows []Row, err error) {
+		err = pageQuery.Find(&rows).Error
+		return rows, err
+	})
+}
+
+// ReadPage is FindPage with readRows in place of GORM's mapping of columns to fields.
+func ReadPage[Row any](query *gorm.DB, order PageOrder[Row], request PageRequest, readRows func(pageQuery *gorm.DB) ([]Row, error)) ([]Row, string, error) {
 	if request.Cursor != "" {
 		lastTime, lastID, err := parseCursor(request.Cursor)
 		if err != nil {
@@ -41,8 +49,7 @@ func FindPage[Row any](query *gorm.DB, order PageOrder[Row], request PageRequest
 		query = query.Where("("+order.TimeColumn+", "+order.IDColumn+") < (?, ?)", lastTime, lastID)
 	}
 	pageSize := cmp.Or(request.Limit, defaultPageSize)
-	var rows []Row
-	err := query.Order(order.TimeColumn + " DESC, " + order.IDColumn + " DESC").Limit(pageSize + 1).Find(&rows).Error
+	rows, err := readRows(query.Order(order.TimeColumn + " DESC, " + order.IDColumn + " DESC").Limit(pageSize + 1))
 	if err != nil {
 		return nil, "", fmt.Errorf("list page: %w", err)
 	}

@@ -89,6 +89,14 @@ func StartWith(t testing.TB, options Options) *App {
 	return started
 }
 
+// StartSibling runs a second instance on the same database, Redis keys and secret.
+func (a *App) StartSibling() *App {
+	a.t.Helper()
+	return StartWith(a.t, Options{Environment: map[string]string{
+		"DATABASE_URL": a.Config.DatabaseURL, "REDIS_PREFIX": a.Config.RedisPrefix, "SECRET_KEY": a.Config.SecretKey,
+	}})
+}
+
 // StartWorkers runs the background workers until the test ends or the returned function is called.
 func (a *App) StartWorkers() (stopWorkers func()) {
 	ctx, cancel := context.WithCancel(context.Background())
