@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -5,7 +6,6 @@ import { useEffect, useState } from 'react';
 import { AppProviders } from '@/components/app/app-providers';
 import { ErrorBoundary } from '@/components/app/error-boundary';
 import { SystemAppearance } from '@/components/app/system-appearance';
-import { fontAssets } from '@/constants/font-assets';
 import { RootNavigator } from '@/navigation/root-navigator';
 import type { Device } from '@/services/device/types';
 import { applyLanguage } from '@/services/i18n';
@@ -21,11 +21,11 @@ async function restoreState(device: Device): Promise<{ session: Session | null }
 }
 
 export function App({ device }: { device: Device }) {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const [areIconsLoaded, iconError] = useFonts(Ionicons.font);
   const [restored, setRestored] = useState<{ session: Session | null }>();
   useEffect(() => void restoreState(device).then(setRestored), [device]);
 
-  const isReady = restored !== undefined && (areFontsLoaded || fontError !== null);
+  const isReady = restored !== undefined && (areIconsLoaded || iconError !== null);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
 
+import embeddedFonts from './constants/embedded-fonts.json';
 import permissionPrompts from './locales/permission-prompts.json';
 
 const APP_ID = 'app.tongzhuo.mobile';
@@ -43,7 +44,19 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   plugins: [
-    'expo-font',
+    // Embedded fonts are there at the first frame. Loading the 10 MB Chinese one would delay it.
+    [
+      'expo-font',
+      {
+        ios: { fonts: embeddedFonts.map(({ path }) => path) },
+        android: {
+          fonts: embeddedFonts.map(({ fontFamily, path, weight }) => ({
+            fontFamily,
+            fontDefinitions: [{ path, weight }],
+          })),
+        },
+      },
+    ],
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',

@@ -89,11 +89,12 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 620;
 export const DISABLED_OPACITY = 0.45;
 
+/** PostScript names, by which iOS finds the files of embedded-fonts.json. */
 export const fonts = {
-  medium: 'NotoSans_500Medium',
-  bold: 'NotoSans_700Bold',
-  black: 'NotoSans_900Black',
-  chinese: 'NotoSansSC_500Medium',
+  medium: 'NotoSans-Medium',
+  bold: 'NotoSans-Bold',
+  black: 'NotoSans-Black',
+  chinese: 'NotoSansSC-Medium',
 } as const;
 
 /** A glyph that falls back from a bundled font loses its weight, so these replace the font. */

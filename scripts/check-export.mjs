@@ -8,25 +8,24 @@ const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_MB = 7;
 const MAX_ASSETS_MB = 16;
 const TOOLING_SOURCE = /^\/?(dev|test|e2e|scripts)\/|\.test\.tsx?$/;
+const EMBEDDED_FONTS = JSON.parse(readFileSync('constants/embedded-fonts.json', 'utf8'));
 
 function readJson(path) {
   return JSON.parse(readFileSync(join(OUTPUT_DIRECTORY, path), 'utf8'));
 }
 
 function measureMegabytes(paths) {
-  return (
-    [...new Set(paths)].reduce(
-      (sum, path) => sum + statSync(join(OUTPUT_DIRECTORY, path)).size,
-      0,
-    ) / 1e6
-  );
+  return [...new Set(paths)].reduce((sum, path) => sum + statSync(path).size, 0) / 1e6;
 }
 
 function listProblems(platform) {
   const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
   const { sources } = readJson(`${bundle}.map`);
-  const bytecodeMb = measureMegabytes([bundle]);
-  const assetsMb = measureMegabytes(assets.map((asset) => asset.path));
+  const bytecodeMb = measureMegabytes([join(OUTPUT_DIRECTORY, bundle)]);
+  const assetsMb = measureMegabytes([
+    ...assets.map((asset) => join(OUTPUT_DIRECTORY, asset.path)),
+    ...EMBEDDED_FONTS.map((font) => font.path),
+  ]);
   console.log(
     `${platform}: bytecode ${bytecodeMb.toFixed(2)} MB, assets ${assetsMb.toFixed(2)} MB`,
   );

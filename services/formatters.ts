@@ -21,7 +21,21 @@ import { i18n } from './i18n';
 
 type DateValue = Date | string | number;
 
-const DATE_LOCALES = { en: enUS, zh: zhCN, es, fr, de, ru, ja, ko, vi, th, id, ar };
+/** With inline requires, a locale is evaluated only when its function is called. */
+const DATE_LOCALES = {
+  en: () => enUS,
+  zh: () => zhCN,
+  es: () => es,
+  fr: () => fr,
+  de: () => de,
+  ru: () => ru,
+  ja: () => ja,
+  ko: () => ko,
+  vi: () => vi,
+  th: () => th,
+  id: () => id,
+  ar: () => ar,
+};
 
 function createFormatters(language: Language) {
   const t = i18n.getFixedT(language, 'common');
@@ -29,8 +43,11 @@ function createFormatters(language: Language) {
   const locale = `${language}-u-nu-latn`;
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const createDateFormatter = (options: Intl.DateTimeFormatOptions) => {
-    const dateFormat = new Intl.DateTimeFormat(locale, options);
-    return (date: DateValue) => dateFormat.format(new Date(date));
+    let dateFormat: Intl.DateTimeFormat | undefined;
+    return (date: DateValue) => {
+      dateFormat ??= new Intl.DateTimeFormat(locale, options);
+      return dateFormat.format(new Date(date));
+    };
   };
 
   const formatMonthDay = createDateFormatter({ month: 'short', day: 'numeric' });
@@ -68,7 +85,7 @@ function createFormatters(language: Language) {
       t('dates.dateTime', { date: formatRelativeDate(date), time: formatTime(date) }),
     /** "2 days ago" or "in 4 days". */
     formatDistanceToNow: (date: DateValue) =>
-      formatDistanceToNowStrict(date, { addSuffix: true, locale: DATE_LOCALES[language] }),
+      formatDistanceToNowStrict(date, { addSuffix: true, locale: DATE_LOCALES[language]() }),
     formatNumber: (value: number) => numberFormat.format(value),
   };
 }

@@ -10,6 +10,7 @@ import { audioPlayer, openMicrophone, voice } from './browser-audio';
 import { CameraView } from './browser-camera-view';
 import { DateTimePicker } from './browser-date-time-picker';
 import { files, getTemporaryFileName } from './browser-files';
+import { declareBrowserFonts } from './browser-fonts';
 import { createNotifications } from './browser-notifications';
 import { permissions } from './browser-permissions';
 import { textRecognizer } from './sample-text-recognizer';
@@ -43,6 +44,7 @@ const network: Network = {
 
 /** The pickers and the clipboard are the production adapters, whose libraries support browsers. */
 export function createBrowserDevice(): Device {
+  declareBrowserFonts();
   return {
     secureStore,
     permissions,
