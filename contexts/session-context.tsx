@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useLayoutEffect,
   useMemo,
   useState,
@@ -11,6 +12,7 @@ import {
 import { setApiCredentials } from '@/services/api/client';
 import type { SecureStore } from '@/services/device/types';
 import { saveSession, type Profile, type Session } from '@/services/session-storage';
+import { removeSignedOutFiles } from '@/services/sync/local-files';
 import { createStore } from '@/utils/store';
 
 import { useDevice } from './device-context';
@@ -58,13 +60,18 @@ export function SessionProvider({
   initialSession,
   children,
 }: PropsWithChildren<{ initialSession: Session | null }>) {
-  const { secureStore } = useDevice();
+  const { secureStore, files } = useDevice();
   const [{ store, actions, attachToApi }] = useState(() =>
     createSessionController(secureStore, initialSession),
   );
   // A layout effect runs before the effects in which children send their first requests.
   useLayoutEffect(attachToApi, [attachToApi]);
   const state = useSyncExternalStore(store.subscribe, store.get);
+  const isSignedOut = state.session === null;
+  useEffect(() => {
+    // This runs at a signed-out start too, which repeats a clean-up that failed or was interrupted.
+    if (isSignedOut) removeSignedOutFiles(files).catch(() => undefined);
+  }, [isSignedOut, files]);
   const value = useMemo(() => ({ ...state, ...actions }), [state, actions]);
   return <SessionContext value={value}>{children}</SessionContext>;
 }

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createHomework, createUser, getData, type TestUser } from './support/api';
 import { expect, test, type OpenOptions } from './support/fixtures';
+import { allowMicrophone, recordFor } from './support/microphone';
 import { COMPOSITION, COMPOSITION_TEXT } from './support/open-exercises';
 import {
   answerOption,
@@ -12,6 +13,7 @@ import {
   TRUE_FALSE,
   waitUntilCached,
 } from './support/runner';
+import { READ_ALOUD } from './support/speaking';
 
 type OpenApp = (options: OpenOptions) => Promise<Page>;
 
@@ -72,6 +74,18 @@ test('progress and the queue survive restarts while offline', async ({ openApp }
 
   await expect(page.getByLabel('Score: 50 out of 100')).toBeVisible();
   expect(await listSubmissions(teacher, assignmentId)).toMatchObject(MARKED_ONCE);
+});
+
+test('a recording that is not yet handed in survives a restart', async ({ page, openApp }) => {
+  const { student, assignmentId } = await createHomework([READ_ALOUD]);
+  await allowMicrophone(page);
+  await openApp({ user: student, path: `/assignments/${assignmentId}` });
+  await recordFor(page, 4);
+  await expect(page.getByRole('table')).toBeVisible();
+
+  await page.reload();
+
+  await expect(page.getByText('茶 fell like tone 4.')).toBeVisible();
 });
 
 test('a write whose reply is lost takes effect once', async ({ openApp }) => {

@@ -115,6 +115,10 @@ function createFakeFiles() {
     writeTemporary: jest.fn(
       async (fileName: string, _content: Uint8Array | string) => `file:///temporary/${fileName}`,
     ),
+    clearCache: jest.fn(async () => undefined),
+    writeRecording: jest.fn(async (_wav: Uint8Array) => 'file:///recordings/recording.wav'),
+    findRecording: jest.fn(async (uri: string): Promise<string | null> => uri),
+    removeRecordingsExcept: jest.fn(async (_keptUris: string[]) => undefined),
     getUploadPart: jest.fn(async (uri: string) => new Blob([uri])),
     listKeys: () => [...keys],
   };

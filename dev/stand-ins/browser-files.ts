@@ -6,7 +6,9 @@ const openCache = () => caches.open('tongzhuo-files');
 const objectUrls = new Map<string, string>();
 const temporaryFileNames = new Map<string, string>();
 
-const getDownloadKey = (userId: string, url: string) => `users/${userId}/${getDownloadName(url)}`;
+const getDownloadKey = (userId: string, url: string) =>
+  `downloads/users/${userId}/${getDownloadName(url)}`;
+const getRecordingKey = (uri: string) => `recordings/${uri.split('/').at(-1)}`;
 
 async function fetchBlob(url: string): Promise<Blob> {
   const response = await fetch(url);
@@ -19,6 +21,19 @@ async function storeBlob(key: string, blob: Blob): Promise<string> {
   const uri = URL.createObjectURL(blob);
   objectUrls.set(key, uri);
   return uri;
+}
+
+/** An object URL dies with its page, so a recording is stored under the one that it has now. */
+async function storeRecording(blob: Blob): Promise<string> {
+  const uri = URL.createObjectURL(blob);
+  await (await openCache()).put(`/${getRecordingKey(uri)}`, new Response(blob));
+  return uri;
+}
+
+async function removeMatching(isMatch: (key: string) => boolean): Promise<void> {
+  const requests = await (await openCache()).keys();
+  const keys = requests.map(({ url }) => new URL(url).pathname.slice(1));
+  await Promise.all(keys.filter(isMatch).map(files.remove));
 }
 
 export function getTemporaryFileName(uri: string): string | undefined {
@@ -52,17 +67,28 @@ export const files: FileStore = {
   findDownload: (userId, url) => files.getUri(getDownloadKey(userId, url)),
 
   async removeAll(userId) {
-    const cache = await openCache();
-    const requests = (await cache.keys()).filter(({ url }) => url.includes(`/users/${userId}/`));
-    await Promise.all(requests.map((request) => cache.delete(request)));
+    await removeMatching((key) => key.includes(`users/${userId}/`));
   },
 
   async writeTemporary(fileName, content) {
-    const type = fileName.endsWith('.wav') ? 'audio/wav' : '';
     const part = typeof content === 'string' ? content : content.slice();
-    const uri = URL.createObjectURL(new Blob([part], { type }));
+    const uri = URL.createObjectURL(new Blob([part]));
     temporaryFileNames.set(uri, fileName);
     return uri;
+  },
+
+  clearCache: () => removeMatching((key) => key.startsWith('downloads/')),
+
+  writeRecording: (wav) => storeRecording(new Blob([wav.slice()], { type: 'audio/wav' })),
+
+  async findRecording(uri) {
+    const response = await (await openCache()).match(`/${getRecordingKey(uri)}`);
+    return response ? storeRecording(await response.blob()) : null;
+  },
+
+  async removeRecordingsExcept(keptUris) {
+    const keptKeys = keptUris.map(getRecordingKey);
+    await removeMatching((key) => key.startsWith('recordings/') && !keptKeys.includes(key));
   },
 
   getUploadPart: fetchBlob,

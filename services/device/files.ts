@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { getDownloadName, sanitizeFileName } from './file-names';
 import type { FileStore } from './types';
+
+const RECORDING_DIRECTORY = 'recordings';
 
 function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -10,6 +13,27 @@ function createParentDirectory(file: File): void {
 
 function getDownloadFile(userId: string, url: string): File {
   return new File(Paths.cache, 'users', userId, getDownloadName(url));
+}
+
+function getRecordingFile(fileName: string): File {
+  return new File(Paths.document, RECORDING_DIRECTORY, fileName);
+}
+
+function writeFile(file: File, content: Uint8Array | string): string {
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return file.uri;
+}
+
+/** Tries every entry, so that one that is in use does not keep the others. */
+function deleteEntries(entries: (File | Directory)[]): void {
+  for (const entry of entries) {
+    try {
+      entry.delete();
+    } catch {
+      // The next clean-up tries again.
+    }
+  }
 }
 
 export const files: FileStore = {
@@ -35,9 +59,11 @@ export const files: FileStore = {
   async download(userId, url) {
     const destination = getDownloadFile(userId, url);
     if (destination.exists) return destination.uri;
-    // Android leaves a partial file behind when a download fails.
-    const partial = await File.downloadFileAsync(url, new File(Paths.cache, randomUUID()));
+    // Created first, so that a download that outlasts `clearCache` fails and leaves nothing.
     createParentDirectory(destination);
+    // Android leaves a partial file behind when a download fails.
+    const partial = new File(destination.parentDirectory, randomUUID());
+    await File.downloadFileAsync(url, partial);
     await partial.move(destination, { overwrite: true });
     return destination.uri;
   },
@@ -51,16 +77,41 @@ export const files: FileStore = {
     const directories = [
       new Directory(Paths.document, 'users', userId),
       new Directory(Paths.cache, 'users', userId),
-      new Directory(Paths.cache, 'temporary'),
     ];
     directories.filter((directory) => directory.exists).forEach((directory) => directory.delete());
   },
 
   async writeTemporary(fileName, content) {
-    const file = new File(Paths.cache, 'temporary', sanitizeFileName(fileName));
-    file.create({ intermediates: true, overwrite: true });
-    file.write(content);
-    return file.uri;
+    return writeFile(new File(Paths.cache, 'temporary', sanitizeFileName(fileName)), content);
+  },
+
+  // The camera, the pickers and the image scaler each have a directory of their own in the cache.
+  async clearCache() {
+    deleteEntries(Paths.cache.list());
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+
+  async writeRecording(wav) {
+    return writeFile(getRecordingFile(`${randomUUID()}.wav`), wav);
+  },
+
+  async findRecording(uri) {
+    const fileName = Paths.basename(uri);
+    const recording = getRecordingFile(fileName);
+    // A stored draft may name a recording in the temporary directory.
+    const temporaryFile = new File(Paths.cache, 'temporary', fileName);
+    if (temporaryFile.exists) {
+      createParentDirectory(recording);
+      await temporaryFile.move(getRecordingFile(fileName), { overwrite: true });
+    }
+    return recording.exists ? recording.uri : null;
+  },
+
+  async removeRecordingsExcept(keptUris) {
+    const directory = new Directory(Paths.document, RECORDING_DIRECTORY);
+    if (!directory.exists) return;
+    const keptNames = keptUris.map((uri) => Paths.basename(uri));
+    deleteEntries(directory.list().filter((entry) => !keptNames.includes(entry.name)));
   },
 
   // expo/fetch rejects React Native's `{ uri }` parts and reads a `File` directly.

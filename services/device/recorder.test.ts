@@ -5,20 +5,18 @@ import { createRecorder, type SampleListener } from './recorder';
 async function startRecording(maxDurationMs = 120_000) {
   let emitSamples: SampleListener = () => undefined;
   const closeMicrophone = jest.fn(async () => undefined);
-  const writeTemporary = jest.fn(
-    async (_name: string, _content: Uint8Array | string) => 'file:///a',
-  );
+  const writeRecording = jest.fn(async (_wav: Uint8Array) => 'file:///a');
   const callbacks = { onProgress: jest.fn(), onInterruption: jest.fn() };
   const recorder = createRecorder(
     async (onSamples) => {
       emitSamples = onSamples;
       return closeMicrophone;
     },
-    { writeTemporary },
+    { writeRecording },
   );
   const session = await recorder.start({ maxDurationMs, ...callbacks });
-  const readWav = () => Buffer.from(writeTemporary.mock.lastCall?.[1] ?? '');
-  return { session, emitSamples, closeMicrophone, writeTemporary, readWav, ...callbacks };
+  const readWav = () => Buffer.from(writeRecording.mock.lastCall?.[0] ?? []);
+  return { session, emitSamples, closeMicrophone, writeRecording, readWav, ...callbacks };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -83,10 +81,10 @@ it('reports a move to the background as an interruption', async () => {
 });
 
 it('releases the microphone and writes no file on cancel', async () => {
-  const { session, emitSamples, closeMicrophone, writeTemporary } = await startRecording();
+  const { session, emitSamples, closeMicrophone, writeRecording } = await startRecording();
   emitSamples(new Int16Array(16_000), 16_000);
   await session.cancel();
 
   expect(closeMicrophone).toHaveBeenCalledTimes(1);
-  expect(writeTemporary).not.toHaveBeenCalled();
+  expect(writeRecording).not.toHaveBeenCalled();
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
 import { encodeWav } from '@/utils/wav';
@@ -28,7 +27,7 @@ function measureLevel(samples: Int16Array): number {
 /** Builds WAV recordings from a PCM stream, since Android has no WAV recorder. */
 export function createRecorder(
   openMicrophone: OpenMicrophone,
-  files: Pick<FileStore, 'writeTemporary'>,
+  files: Pick<FileStore, 'writeRecording'>,
 ): Recorder {
   return {
     async start({ maxDurationMs, onProgress, onInterruption }) {
@@ -83,8 +82,7 @@ export function createRecorder(
         async stop() {
           await endCapture();
           if (sampleCount === 0) return null;
-          const wav = encodeWav(chunks, sampleRate);
-          const uri = await files.writeTemporary(`${randomUUID()}.wav`, wav);
+          const uri = await files.writeRecording(encodeWav(chunks, sampleRate));
           return { uri, durationMs: getDurationMs() };
         },
       };

@@ -135,6 +135,13 @@ export interface FileStore {
   /** Removes the user's saved files and downloads. */
   removeAll(userId: string): Promise<void>;
   writeTemporary(fileName: string, content: Uint8Array | string): Promise<string>;
+  /** Removes every user's downloads and all temporary files, those of the pickers included. */
+  clearCache(): Promise<void>;
+  /** Stores a new recording where the system does not purge it, and returns its URI. */
+  writeRecording(wav: Uint8Array): Promise<string>;
+  /** Returns the current URI of a recording that an earlier run of the app knew as `uri`. */
+  findRecording(uri: string): Promise<string | null>;
+  removeRecordingsExcept(keptUris: string[]): Promise<void>;
   /** Returns a value for `FormData.append`. */
   getUploadPart(uri: string): Promise<Blob>;
 }

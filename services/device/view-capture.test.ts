@@ -1,7 +1,12 @@
+import { File, Paths } from 'expo-file-system';
+
 import { viewCapture } from './view-capture';
 
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/tmp/capture.png' }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw==' }));
 
-it('turns the bare path that iOS returns into a file URI', async () => {
-  expect(await viewCapture.capture({ current: null })).toBe('file:///tmp/capture.png');
+it('writes the picture to the cache', async () => {
+  const uri = await viewCapture.capture({ current: null });
+
+  expect(uri.startsWith(Paths.cache.uri)).toBe(true);
+  expect([...(await new File(uri).bytes())]).toEqual([0x89, 0x50, 0x4e, 0x47]);
 });

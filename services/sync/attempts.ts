@@ -11,7 +11,7 @@ const ATTEMPT_RETENTION_DAYS = 30;
 
 export interface AnswerDraft {
   response: Schemas['AnswerResponse'];
-  /** A recording in temporary storage. */
+  /** A recording from `FileStore.writeRecording`. */
   audioUri?: string;
 }
 

@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { listUserTexts, type AnswerDraft } from './attempts';
 import { MAX_STORED_LENGTH } from './persisted-store';
 import { answerResponseSchema } from './sync-state';
-import type { Drafts, UserSync } from './user-sync';
+import type { UserSync } from './user-sync';
+
+export const draftsSchema = z.record(z.string(), z.unknown());
+export type Drafts = z.infer<typeof draftsSchema>;
 
 /** Only a large paste is longer, and storing it would evict the drafts that were typed. */
 export const MAX_DRAFT_LENGTH = 100_000;

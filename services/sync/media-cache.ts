@@ -13,6 +13,7 @@ export async function cacheExerciseMedia(
   exercises: Schemas['Exercise'][],
 ): Promise<void> {
   for (const path of exercises.flatMap(listMediaPaths)) {
+    if (sync.isClosed()) return;
     await sync.files.download(sync.userId, resolveApiUrl(path)).catch(() => undefined);
   }
 }

@@ -16,7 +16,7 @@ interface StoreOptions<State> {
   initialState: State;
 }
 
-function parseState<State>(text: string, schema: z.ZodType<State>): State | undefined {
+export function parseState<State>(text: string, schema: z.ZodType<State>): State | undefined {
   try {
     return schema.parse(JSON.parse(text));
   } catch {

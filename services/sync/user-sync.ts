@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
-import { z } from 'zod';
 
+import { draftsSchema, type Drafts } from './drafts';
+import { relocateDraftRecordings, removeUnusedRecordings } from './local-files';
 import { PersistedStore } from './persisted-store';
 import { createUserQueryClient, persistQueryCache } from './query-cache';
 import { showRefusalToast } from './refusals';
@@ -16,9 +17,6 @@ import { WriteQueue, type ServerReply } from './write-queue';
 
 import type { FileStore } from '@/services/device/types';
 
-const draftsSchema = z.record(z.string(), z.unknown());
-export type Drafts = z.infer<typeof draftsSchema>;
-
 /** Everything that the device holds for one user. */
 export interface UserSync {
   userId: string;
@@ -27,6 +25,7 @@ export interface UserSync {
   store: PersistedStore<SyncState>;
   queue: WriteQueue;
   drafts: PersistedStore<Drafts>;
+  isClosed(): boolean;
   /** Stops sending and saving. Stored data stays for the user's next sign-in. */
   close(): Promise<void>;
   /** Closes, then deletes the user's queue, drafts, cache and files. */
@@ -55,6 +54,10 @@ export async function openUserSync(userId: string, files: FileStore): Promise<Us
     }),
     persistQueryCache(queryClient, `${prefix}cache`),
   ]);
+  // Neither may keep the user from their work, and the next start tries again.
+  await relocateDraftRecordings(drafts, files)
+    .then(() => removeUnusedRecordings(files))
+    .catch(() => undefined);
 
   function applyReply(write: QueuedWrite, reply: ServerReply): void {
     if (write.replyKey && reply.outcome === 'accepted') {
@@ -73,7 +76,9 @@ export async function openUserSync(userId: string, files: FileStore): Promise<Us
     onSettled: applyReply,
   });
 
+  let isClosed = false;
   async function close(): Promise<void> {
+    isClosed = true;
     queue.stop();
     stopPersisting();
     queryClient.clear();
@@ -84,8 +89,18 @@ export async function openUserSync(userId: string, files: FileStore): Promise<Us
     await close();
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
-    await files.removeAll(userId);
+    await Promise.all([files.removeAll(userId), removeUnusedRecordings(files)]);
   }
 
-  return { userId, files, queryClient, store, queue, drafts, close, eraseLocalData };
+  return {
+    userId,
+    files,
+    queryClient,
+    store,
+    queue,
+    drafts,
+    isClosed: () => isClosed,
+    close,
+    eraseLocalData,
+  };
 }
