@@ -27,7 +27,7 @@ import (
 
 func (a *App) buildServices(options Options) error {
 	config, now := options.Config, options.Now
-	files, err := storage.New(a.DB, config.FileDirectory, config.SecretKey, now)
+	files, err := storage.New(a.DB, config.FileDirectory, config.SecretKey, config.Uploads, now)
 	if err != nil {
 		return fmt.Errorf("open FILE_DIRECTORY: %w", err)
 	}

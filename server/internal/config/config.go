@@ -10,6 +10,7 @@ import (
 	"tongzhuo/server/internal/aiquota"
 	"tongzhuo/server/internal/mail"
 	"tongzhuo/server/internal/marking"
+	"tongzhuo/server/internal/storage"
 )
 
 const minSecretLength = 32
@@ -32,6 +33,7 @@ type Config struct {
 	AIQuota aiquota.Config
 	Mail    mail.Config
 	Marking marking.Config
+	Uploads storage.Limits
 }
 
 // Parse builds a Config from environment, a map of variable names to values.
@@ -45,6 +47,9 @@ func Parse(environment map[string]string) (Config, error) {
 	}
 	if config.DatabasePoolSize < 2 {
 		return Config{}, fmt.Errorf("DATABASE_POOL_SIZE is %d; it must be at least 2", config.DatabasePoolSize)
+	}
+	if uploads := config.Uploads; uploads.MegabyteCount < 1 || uploads.FileCount < 1 {
+		return Config{}, fmt.Errorf("UPLOAD_DAILY_MEGABYTES is %d and UPLOAD_DAILY_FILES is %d; each must be at least 1", uploads.MegabyteCount, uploads.FileCount)
 	}
 	return config, nil
 }

@@ -17,6 +17,7 @@ func TestParseNamesTheInvalidVariable(t *testing.T) {
 	}
 	for _, test := range []struct{ variable, value string }{
 		{"SECRET_KEY", ""}, {"SECRET_KEY", strings.Repeat("k", 31)}, {"DATABASE_URL", ""}, {"DATABASE_POOL_SIZE", "1"},
+		{"UPLOAD_DAILY_MEGABYTES", "0"}, {"UPLOAD_DAILY_FILES", "-1"},
 	} {
 		environment := maps.Clone(valid)
 		environment[test.variable] = test.value

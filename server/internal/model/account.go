@@ -42,5 +42,6 @@ type File struct {
 	ChatThreadID *uuid.UUID
 	Kind         contract.FileKind
 	DurationMs   int
+	SizeBytes    int
 	CreatedAt    time.Time
 }

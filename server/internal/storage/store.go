@@ -30,15 +30,16 @@ type Store struct {
 	db        *gorm.DB
 	directory string
 	secretKey []byte
+	limits    Limits
 	now       func() time.Time
 }
 
 // New returns a Store that writes to directory, creating it if needed.
-func New(db *gorm.DB, directory, secretKey string, now func() time.Time) (*Store, error) {
+func New(db *gorm.DB, directory, secretKey string, limits Limits, now func() time.Time) (*Store, error) {
 	if err := os.MkdirAll(directory, 0o700); err != nil {
 		return nil, err
 	}
-	return &Store{db: db, directory: directory, secretKey: []byte(secretKey), now: now}, nil
+	return &Store{db: db, directory: directory, secretKey: []byte(secretKey), limits: limits, now: now}, nil
 }
 
 // Directory returns the directory that holds the files.
@@ -67,9 +68,10 @@ func (s *Store) SaveRecording(ctx context.Context, file model.File, wav []byte) 
 	return s.Save(ctx, file, wav)
 }
 
-// Save stores data, which the caller has validated: JPEG for an image, WAV for audio.
+// Save stores data as a file of file.OwnerID. The caller has validated it: JPEG for an image, WAV for audio.
 // The row commits only after the whole file is on disk.
 func (s *Store) Save(ctx context.Context, file model.File, data []byte) (contract.StoredFile, error) {
+	file.SizeBytes = len(data)
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		result := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&file)
 		if result.Error != nil {
@@ -77,6 +79,9 @@ func (s *Store) Save(ctx context.Context, file model.File, data []byte) (contrac
 		}
 		if result.RowsAffected == 0 {
 			return requireSameFile(tx, file)
+		}
+		if err := s.requireWithinLimits(tx, *file.OwnerID); err != nil {
+			return err
 		}
 		return renameio.WriteFile(s.buildDiskPath(file.ID, file.Kind), data, 0o600, renameio.WithTempDir(s.directory))
 	})
