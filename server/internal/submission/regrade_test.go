@@ -46,6 +46,34 @@ func TestAcceptingAnotherOrderKeepsTheFirst(t *testing.T) {
 	assert.JSONEq(t, `{"changedCount": 0}`, string(response.Body))
 }
 
+func TestExplanationStaysOnlyWhileItsAnswerIsRight(t *testing.T) {
+	const explanation = "The first answer is right."
+	app := testapp.Start(t)
+	order := testapp.BuildOrder(contract.WordOrder{"我", "明天", "去"})
+	otherOrder := contract.AnswerResponse{Words: []string{"明天", "我", "去"}}
+	trueFalse := contract.ExerciseContent{Type: contract.ExerciseTypeTruefalse, Skill: contract.SkillRead, Prompt: "茶 is tea.", Answer: &contract.AnswerKey{Value: new(false)}}
+	for name, test := range map[string]struct {
+		content    contract.ExerciseContent
+		correction contract.KeyCorrection
+		expected   string
+	}{
+		"other value":  {trueFalse, contract.KeyCorrection{Response: contract.AnswerResponse{Value: new(true)}}, ""},
+		"other option": {testapp.BuildChoice(), contract.KeyCorrection{Response: testapp.ChooseOption(1)}, ""},
+		"other pairs":  {testapp.BuildMatch(), contract.KeyCorrection{Response: contract.AnswerResponse{Matches: []string{"two", "one", "three", "four"}}}, ""},
+		"other order":  {order, contract.KeyCorrection{Response: otherOrder}, ""},
+		"added order":  {order, contract.KeyCorrection{Response: otherOrder, KeepsAcceptedOrders: true}, explanation},
+		"same option":  {testapp.BuildChoice(), contract.KeyCorrection{Response: testapp.ChooseOption(0)}, explanation},
+	} {
+		test.content.Explanation = explanation
+		homework := app.CreateHomework(test.content)
+		id := homework.HandIn().Submission.ID
+
+		correctKey(homework, test.correction).RequireSuccess()
+
+		assert.Equal(t, test.expected, homework.Student.GetSubmission(id).Exercises[0].Explanation, name)
+	}
+}
+
 func TestRegradeKeepsTheTeachersScore(t *testing.T) {
 	homework := testapp.Start(t).CreateHomework(testapp.BuildChoice())
 	id := homework.HandIn(testapp.ChooseOption(0)).Submission.ID
