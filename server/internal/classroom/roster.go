@@ -75,7 +75,12 @@ func ListStudentIDs(db *gorm.DB, classID uuid.UUID) ([]uuid.UUID, error) {
 
 // LeaveClass ends a student's own membership.
 func (s *Service) LeaveClass(ctx context.Context, student *model.User, classID uuid.UUID) error {
-	return deleteMembership(s.db.WithContext(ctx), classID, student.ID)
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := deleteMembership(tx, classID, student.ID); err != nil {
+			return err
+		}
+		return DeleteAbandoned(tx.Where("id = ?", classID))
+	})
 }
 
 // RemoveStudent ends the membership of a student in the teacher's class.

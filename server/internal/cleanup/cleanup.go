@@ -1,4 +1,4 @@
-// Package cleanup deletes expired sessions and reset codes, and the uploads that nothing refers to.
+// Package cleanup deletes expired sessions and reset codes, and the classes and uploads that nothing refers to.
 package cleanup
 
 import (
@@ -10,6 +10,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"tongzhuo/server/internal/classroom"
 	"tongzhuo/server/internal/storage"
 )
 
@@ -46,6 +47,8 @@ func (c *Cleaner) RunOnce(ctx context.Context) error {
 	return errors.Join(
 		c.deleteExpiredRows(ctx, "sessions"),
 		c.deleteExpiredRows(ctx, "password_resets"),
+		// Two last students who leave together each see the other as a member.
+		classroom.DeleteAbandoned(c.DB.WithContext(ctx)),
 		c.deleteOrphanedFiles(ctx),
 		c.Files.RemovePartialFiles(c.Now().Add(-runInterval)))
 }

@@ -74,6 +74,19 @@ func TestOnlyExpiredResetCodesAreDeleted(t *testing.T) {
 	assert.EqualValues(t, 1, countRows(t, app, "password_resets"))
 }
 
+func TestOnlyAbandonedClassesAreDeleted(t *testing.T) {
+	app := testapp.Start(t)
+	teacher := app.CreateTeacher()
+	abandoned, empty := teacher.CreateClass(), teacher.CreateClass()
+	require.NoError(t, app.DB.Exec("UPDATE classes SET teacher_id = NULL WHERE id = ?", abandoned.ID).Error)
+
+	runCleanupAfter(t, app, 0)
+
+	var remainingIDs []uuid.UUID
+	require.NoError(t, app.DB.Table("classes").Pluck("id", &remainingIDs).Error)
+	assert.Equal(t, []uuid.UUID{empty.ID}, remainingIDs)
+}
+
 func TestOrphanedUploadIsDeleted(t *testing.T) {
 	app := testapp.Start(t)
 	id := uploadRecording(app.CreateStudent())

@@ -60,6 +60,9 @@ func (s *Service) DeleteAccount(ctx context.Context, user *model.User, password 
 		if err := tx.Delete(&model.User{}, "id = ?", user.ID).Error; err != nil {
 			return fmt.Errorf("delete user: %w", err)
 		}
+		if err := classroom.DeleteAbandoned(tx); err != nil {
+			return err
+		}
 		// This precedes the commit so that a failure leaves an account that can be deleted again,
 		// not files that no row names.
 		return s.files.RemoveFromDisk(files)
@@ -84,10 +87,7 @@ func closeAndPruneClasses(tx *gorm.DB, teacher *model.User) error {
 	if err := tx.Exec("DELETE FROM assignment_sources WHERE assignment_id IN (SELECT id FROM assignments WHERE class_id IN ?)", classIDs).Error; err != nil {
 		return err
 	}
-	return tx.Delete(&model.Class{}, `id IN ?
-		AND NOT EXISTS (SELECT FROM memberships WHERE class_id = classes.id)
-		AND NOT EXISTS (SELECT FROM submissions JOIN assignments ON assignments.id = assignment_id WHERE class_id = classes.id)`,
-		classIDs).Error
+	return classroom.DeleteUnused(tx.Where("id IN ?", classIDs))
 }
 
 // selectPublishedExercises starts a query on the frozen exercises of a teacher's classes.

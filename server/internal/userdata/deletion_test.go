@@ -141,6 +141,45 @@ func TestDeletingATeacherClosesTheClass(t *testing.T) {
 		RequireError(http.StatusConflict, "class_closed")
 }
 
+func leaveClass(student *testapp.Client, class contract.Class) {
+	student.Send("DELETE", "/classes/"+class.ID.String()+"/membership", nil).RequireSuccess()
+}
+
+func TestDeletedTeachersClassGoesWhenItsLastStudentLeaves(t *testing.T) {
+	app := testapp.Start(t)
+	homework := app.CreateHomework(testapp.BuildChoice())
+	classmate := app.CreateStudent()
+	classmate.JoinClass(homework.Class)
+	deleteAccount(homework.Teacher, testapp.Password).RequireSuccess()
+	leaveClass(classmate, homework.Class)
+	require.NotEmpty(t, findTraces(t, app, homework.Class.ID.String()))
+
+	leaveClass(homework.Student, homework.Class)
+
+	assert.Empty(t, findTraces(t, app, homework.Class.ID.String(), homework.Assignment.ID.String()))
+}
+
+func TestStudentWhoLeavesADeletedTeachersClassKeepsTheirResults(t *testing.T) {
+	homework := testapp.Start(t).CreateHomework(testapp.BuildChoice())
+	id := homework.HandIn(testapp.ChooseOption(0)).Submission.ID
+	deleteAccount(homework.Teacher, testapp.Password).RequireSuccess()
+
+	leaveClass(homework.Student, homework.Class)
+
+	assert.Equal(t, new(100), homework.Student.GetSubmission(id).Submission.TotalScore)
+}
+
+func TestDeletedTeachersClassGoesWithTheLastAccountThatHasResultsInIt(t *testing.T) {
+	app := testapp.Start(t)
+	homework := app.CreateHomework(testapp.BuildChoice())
+	homework.HandIn(testapp.ChooseOption(0))
+	deleteAccount(homework.Teacher, testapp.Password).RequireSuccess()
+
+	deleteAccount(homework.Student, testapp.Password).RequireSuccess()
+
+	assert.Empty(t, findTraces(t, app, homework.Class.ID.String(), homework.Assignment.ID.String()))
+}
+
 func TestDeletionKeepsAnotherUsersFile(t *testing.T) {
 	app := testapp.Start(t)
 	photo := app.CreateTeacher().UploadFile(contract.FileKindImage, testapp.BuildPNG(40, 40))
