@@ -6,12 +6,14 @@ components:
       enum: [correct, word_order, measure_word, word_choice, particle, grammar, character, punctuation, not_chinese]
     SentenceFeedback:
       type: object
+      description: Only a spoken dialogue turn has `speech`.
       required: [original, suggestion, reason, category]
       properties:
         original: { type: string, description: The learner's own text. It never passes through the model. }
         suggestion: { type: string }
         reason: { type: string, description: In the learner's interface language. May be empty for a correct sentence. }
         category: { $ref: '#/components/schemas/CorrectionCategory' }
+        speech: { $ref: '#/components/schemas/SpeechResult' }
     AnswerFeedback:
       type: object
       x-go-type-skip-optional-pointer: false

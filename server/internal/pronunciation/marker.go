@@ -19,12 +19,13 @@ type recordingMarker struct {
 	markText marking.Marker
 }
 
-// ExtendMarkers returns textMarkers plus the markers of speaking and of recorded free expression.
+// ExtendMarkers returns textMarkers plus the markers of speaking, recorded free expression and spoken dialogue turns.
 func (s *Service) ExtendMarkers(textMarkers marking.Markers, files *storage.Store) marking.Markers {
 	marker := recordingMarker{service: s, files: files, markText: textMarkers[contract.ExerciseTypeFree]}
 	markers := maps.Clone(textMarkers)
 	markers[contract.ExerciseTypeSpeaking] = marker.markAnswer
 	markers[contract.ExerciseTypeFree] = marker.markAnswer
+	markers[contract.ExerciseTypeDialogue] = dialogueMarker{service: s, files: files, markText: textMarkers[contract.ExerciseTypeDialogue]}.markAnswer
 	return markers
 }
 

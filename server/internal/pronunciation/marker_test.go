@@ -103,3 +103,28 @@ func TestTypedFreeSpeakingIsMarkedAsText(t *testing.T) {
 	assert.Equal(t, contentScore, *answer.AutoScore)
 	assert.Empty(t, app.Provider.RequestsFor(fakeprovider.Transcription))
 }
+
+func TestSpokenDialogueTurnCarriesItsSyllableMarks(t *testing.T) {
+	t.Parallel()
+	app := startMarking(t)
+	app.Provider.SetReply(marking.PromptDialogue, map[string]any{
+		"overall": contentScore, "headline": "Short", "comment": "Say why.", "isGoalReached": true,
+		"sentences": []map[string]any{{"number": 1, "category": "correct"}, {"number": 2, "category": "correct"}},
+	})
+	homework := app.CreateHomework(contract.ExerciseContent{
+		Type: contract.ExerciseTypeDialogue, Skill: contract.SkillSpeak, Scenario: "The first day of class.",
+		Dialogue: &contract.DialogueSetup{StudentRole: "A student", PartnerRole: "A classmate", Goal: "Say what you enjoy.", OpeningLine: "你好！"},
+	})
+	shown := testapp.Call[contract.SpeechResult](homework.Student, "POST", "/ai/speech", buildForm(contract.SpeakingModeFree, "", recordings.Study))
+	turns := []contract.DialogueTurn{
+		{Role: contract.DialogueTurnRoleAi, Text: "你好！"},
+		{Role: contract.DialogueTurnRoleUser, Text: "你好！"},
+		{Role: contract.DialogueTurnRoleAi, Text: "你喜欢做什么？"},
+		{Role: contract.DialogueTurnRoleUser, Text: shown.Text, AudioFileID: homework.Student.UploadFile(contract.FileKindAudio, recordings.Study).ID},
+	}
+
+	answer := markAnswer(t, homework, contract.AnswerResponse{Turns: turns}, nil)
+
+	sentences := homework.Teacher.GetSubmission(answer.SubmissionID).Answers[0].Feedback.Sentences
+	assert.Equal(t, []*contract.SpeechResult{nil, &shown}, []*contract.SpeechResult{sentences[0].Speech, sentences[1].Speech})
+}
