@@ -114,13 +114,12 @@ func (s *Service) UpdateProfile(ctx context.Context, user *model.User, update co
 	return PresentProfile(&updated), nil
 }
 
-func applyProfileUpdate(user *model.User, update contract.ProfileUpdate) error {
-	user.DisplayName = strings.TrimSpace(cmp.Or(update.DisplayName, user.DisplayName))
+func applyProfileUpdate(user *model.User, update contract.ProfileUpdate) (err error) {
+	if user.DisplayName, err = apperror.RequireText("displayName", cmp.Or(update.DisplayName, user.DisplayName)); err != nil {
+		return err
+	}
 	user.UILanguage = cmp.Or(update.UILanguage, user.UILanguage)
 	user.TimeZone = cmp.Or(update.TimeZone, user.TimeZone)
-	if user.DisplayName == "" {
-		return apperror.NewInvalidField("displayName", apperror.FieldRequired, "must not be blank")
-	}
 	if _, err := time.LoadLocation(user.TimeZone); err != nil || user.TimeZone == "Local" {
 		return apperror.NewInvalidField("timeZone", apperror.FieldInvalid, "must be an IANA time zone name")
 	}

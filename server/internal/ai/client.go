@@ -51,6 +51,7 @@ func NewClient(config Config) (*Client, error) {
 			option.WithBaseURL(endpoint.BaseURL),
 			option.WithAPIKey(endpoint.APIKey),
 			option.WithMaxRetries(0),
+			option.WithMiddleware(recordUsage),
 		}
 	}
 	return &Client{

@@ -38,15 +38,17 @@ func New(db *gorm.DB, config Config, now func() time.Time, logger *slog.Logger) 
 }
 
 // Run counts one request of user and calls request. Past the quota it returns ai_quota_exceeded with
-// the reset time. A request that the provider did not answer is not counted.
-func Run[T any](ctx context.Context, quota *Quota, user *model.User, request func() (T, error)) (T, error) {
+// the reset time. A request that never reached the provider, such as a silent recording, or that the
+// provider did not answer, is not counted. request must call the provider with the context it is given.
+func Run[T any](ctx context.Context, quota *Quota, user *model.User, request func(context.Context) (T, error)) (T, error) {
 	var zero T
 	resetsAt := quota.now().Truncate(quotaPeriod).Add(quotaPeriod).UTC()
 	if err := quota.countRequest(ctx, user, resetsAt); err != nil {
 		return zero, err
 	}
-	result, err := request()
-	if errors.Is(err, ai.ErrUnavailable) || errors.Is(err, ai.ErrNotConfigured) {
+	requestCtx, usage := ai.TrackUsage(ctx)
+	result, err := request(requestCtx)
+	if !usage.HasRequest() || errors.Is(err, ai.ErrUnavailable) {
 		quota.refundRequest(ctx, user, resetsAt)
 	}
 	return result, err

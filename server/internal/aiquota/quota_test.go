@@ -1,24 +1,32 @@
 package aiquota_test
 
 import (
+	"cmp"
+	"context"
+	"net/http"
 	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"tongzhuo/server/internal/ai"
 	"tongzhuo/server/internal/aiquota"
 	"tongzhuo/server/internal/apperror"
+	"tongzhuo/server/internal/contract"
 	"tongzhuo/server/internal/model"
+	"tongzhuo/server/internal/speech"
+	"tongzhuo/server/test/recordings"
 	"tongzhuo/server/test/testapp"
 )
 
 func startApp(t *testing.T, studentLimit string) *testapp.App {
 	t.Parallel()
 	app := testapp.StartWith(t, testapp.Options{Environment: map[string]string{"AI_DAILY_QUOTA_STUDENT": studentLimit}})
+	app.Provider.SetTranscript(recordings.TeaText)
 	// Noon, so that no test runs across a reset.
 	app.AdvanceClock(time.Until(time.Now().Truncate(24 * time.Hour).Add(36 * time.Hour)))
 	return app
@@ -26,7 +34,10 @@ func startApp(t *testing.T, studentLimit string) *testapp.App {
 
 func runRequest(t *testing.T, app *testapp.App, client *testapp.Client, outcome error) error {
 	user := &model.User{ID: client.ID, Role: client.Role}
-	_, err := aiquota.Run(t.Context(), app.AIQuota, user, func() (string, error) { return "", outcome })
+	_, err := aiquota.Run(t.Context(), app.AIQuota, user, func(ctx context.Context) (string, error) {
+		transcript, err := app.AI.Transcribe(ctx, recordings.Tea)
+		return transcript, cmp.Or(outcome, err)
+	})
 	return err
 }
 
@@ -74,6 +85,36 @@ func TestProviderOutageUsesNoQuota(t *testing.T) {
 	require.ErrorIs(t, runRequest(t, app, student, ai.ErrUnavailable), ai.ErrUnavailable)
 
 	assert.NoError(t, runRequest(t, app, student, nil))
+}
+
+func TestUnusableRecordingUsesNoQuota(t *testing.T) {
+	app := startApp(t, "1")
+	student := app.CreateStudent()
+	thread := testapp.Call[contract.ChatThread](student, "POST", "/voice-threads", contract.VoiceStart{Topic: contract.VoiceTopicFood})
+	silence := speech.EncodeWAV(speech.Audio{Samples: make([]float32, 32000)})
+	fieldsByPath := map[string]map[string]string{
+		"/ai/speech": {"mode": "free"},
+		"/ai/voice":  {"threadId": thread.ID.String(), "messageId": uuid.NewString()},
+	}
+
+	for path, fields := range fieldsByPath {
+		student.Send("POST", path, testapp.Form{Fields: fields, File: silence}).RequireError(http.StatusBadRequest, "no_speech")
+		student.Send("POST", path, testapp.Form{Fields: fields, File: testapp.BuildWAV(time.Second / 2)}).RequireError(http.StatusBadRequest, "recording_too_short")
+	}
+
+	assert.NoError(t, runRequest(t, app, student, nil))
+}
+
+func TestRepeatedRecordingUsesQuotaOnce(t *testing.T) {
+	app := startApp(t, "2")
+	student := app.CreateStudent()
+
+	for range 2 {
+		student.Send("POST", "/ai/speech", testapp.Form{Fields: map[string]string{"mode": "free"}, File: recordings.Tea}).RequireSuccess()
+	}
+
+	assert.NoError(t, runRequest(t, app, student, nil))
+	assert.ErrorContains(t, runRequest(t, app, student, nil), "ai_quota_exceeded")
 }
 
 func TestConcurrentRequestsStayWithinTheQuota(t *testing.T) {

@@ -4,6 +4,7 @@ package apperror
 
 import (
 	"fmt"
+	"strings"
 	"time"
 
 	"tongzhuo/server/internal/contract"
@@ -60,6 +61,14 @@ func NewNotFound(resource string) *Error {
 func NewInvalidField(field, code, format string, arguments ...any) *Error {
 	message := field + " " + fmt.Sprintf(format, arguments...)
 	return NewInvalidFields([]contract.FieldError{{Field: field, Code: code, Message: message}})
+}
+
+// RequireText returns text without its outer spaces, or an error for field if nothing is left.
+func RequireText(field, text string) (string, error) {
+	if text = strings.TrimSpace(text); text == "" {
+		return "", NewInvalidField(field, FieldRequired, "must not be blank")
+	}
+	return text, nil
 }
 
 // NewInvalidFields reports one or more invalid request fields.

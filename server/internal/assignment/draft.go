@@ -5,7 +5,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -41,7 +40,7 @@ func CreateDraft(tx *gorm.DB, teacher *model.User, input contract.AssignmentInpu
 	if err := requireOpenClass(tx, teacher, input.ClassID); err != nil {
 		return uuid.Nil, err
 	}
-	title, err := normalizeTitle(input.Title)
+	title, err := apperror.RequireText("title", input.Title)
 	if err != nil {
 		return uuid.Nil, err
 	}
@@ -68,7 +67,7 @@ func (s *Service) UpdateAssignment(ctx context.Context, teacher *model.User, id 
 		if !update.DueAt.IsZero() {
 			assignment.DueAt = update.DueAt
 		}
-		if assignment.Title, err = normalizeTitle(cmp.Or(update.Title, assignment.Title)); err != nil || update.ExerciseIds == nil {
+		if assignment.Title, err = apperror.RequireText("title", cmp.Or(update.Title, assignment.Title)); err != nil || update.ExerciseIds == nil {
 			return err
 		}
 		return replaceDraftExercises(tx, teacher, id, update.ExerciseIds)
@@ -114,12 +113,4 @@ func requireOpenClass(tx *gorm.DB, teacher *model.User, classID uuid.UUID) error
 		return classroom.ErrClassClosed
 	}
 	return err
-}
-
-func normalizeTitle(title string) (string, error) {
-	title = strings.TrimSpace(title)
-	if title == "" {
-		return "", apperror.NewInvalidField("title", apperror.FieldRequired, "must not be blank")
-	}
-	return title, nil
 }

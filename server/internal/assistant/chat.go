@@ -50,9 +50,9 @@ func checkChatReply(reply *chatReply) error {
 
 // SendChatMessage streams the answer to a question, and stores both once the answer is valid.
 func (s *Service) SendChatMessage(ctx context.Context, user *model.User, request contract.ChatRequest, send EventSink) error {
-	text := strings.TrimSpace(request.Text)
-	if text == "" {
-		return apperror.NewInvalidField("text", apperror.FieldRequired, "must not be blank")
+	text, err := apperror.RequireText("text", request.Text)
+	if err != nil {
+		return err
 	}
 	thread, err := s.loadOrBuildChatThread(ctx, user, request)
 	if err != nil {
@@ -68,7 +68,9 @@ func (s *Service) SendChatMessage(ctx context.Context, user *model.User, request
 
 	task := ai.Request{Prompt: "chat", Learner: ai.NewLearner(user), Input: chatInput{History: history, Question: text}}
 	preview := ai.Preview{Field: "answer", OnText: func(piece string) error { return send(contract.TurnEvent{Delta: piece}) }}
-	reply, err := aiquota.Run(ctx, s.Quota, user, func() (chatReply, error) { return ai.Stream(ctx, s.Provider, task, preview, checkChatReply) })
+	reply, err := aiquota.Run(ctx, s.Quota, user, func(ctx context.Context) (chatReply, error) {
+		return ai.Stream(ctx, s.Provider, task, preview, checkChatReply)
+	})
 	if err != nil {
 		return err
 	}

@@ -78,12 +78,12 @@ func checkTranslation(reply *translationReply, sourceText string) error {
 
 // Translate turns text into Chinese, or gives the meaning of Chinese text, and adds it to the history.
 func (s *Service) Translate(ctx context.Context, user *model.User, request contract.TranslationRequest) (contract.Translation, error) {
-	text := strings.TrimSpace(request.Text)
-	if text == "" {
-		return contract.Translation{}, apperror.NewInvalidField("text", apperror.FieldRequired, "must not be blank")
+	text, err := apperror.RequireText("text", request.Text)
+	if err != nil {
+		return contract.Translation{}, err
 	}
 	task := ai.Request{Prompt: "translate", Learner: ai.NewLearner(user), Input: translationInput{Text: text, IsFromPhoto: request.FromPhoto}}
-	reply, err := aiquota.Run(ctx, s.Quota, user, func() (translationReply, error) {
+	reply, err := aiquota.Run(ctx, s.Quota, user, func(ctx context.Context) (translationReply, error) {
 		return ai.Complete(ctx, s.Provider, task, func(reply *translationReply) error { return checkTranslation(reply, text) })
 	})
 	if err != nil {

@@ -48,7 +48,7 @@ func (s *Service) SendVoiceTurn(ctx context.Context, user *model.User, turn Voic
 		return err
 	}
 	// Transcription and reply count as one request of the quota.
-	messages, err := aiquota.Run(ctx, s.Quota, user, func() ([]chatMessage, error) {
+	messages, err := aiquota.Run(ctx, s.Quota, user, func(ctx context.Context) ([]chatMessage, error) {
 		spoken, err := s.scoreTurn(ctx, user, turn)
 		if err != nil {
 			return nil, err

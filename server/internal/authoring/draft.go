@@ -88,7 +88,7 @@ func (s *Service) CreateAIDraft(ctx context.Context, teacher *model.User, classI
 }
 
 func (s *Service) generateWithinQuota(ctx context.Context, teacher *model.User, level int, brief Brief) ([]contract.ExerciseContent, error) {
-	return aiquota.Run(ctx, s.quota, teacher, func() ([]contract.ExerciseContent, error) {
+	return aiquota.Run(ctx, s.quota, teacher, func(ctx context.Context) ([]contract.ExerciseContent, error) {
 		return GenerateExercises(ctx, s.provider, ai.Learner{Level: level, Language: string(teacher.UILanguage)}, brief)
 	})
 }

@@ -4,7 +4,6 @@ package classroom
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -72,7 +71,7 @@ func (s *Service) GetClass(ctx context.Context, user *model.User, classID uuid.U
 
 // CreateClass creates a class with a new join code.
 func (s *Service) CreateClass(ctx context.Context, teacher *model.User, input contract.ClassInput) (contract.Class, error) {
-	name, err := normalizeName(input.Name)
+	name, err := apperror.RequireText("name", input.Name)
 	if err != nil {
 		return contract.Class{}, err
 	}
@@ -89,7 +88,7 @@ func (s *Service) CreateClass(ctx context.Context, teacher *model.User, input co
 
 // RenameClass changes the name of a class.
 func (s *Service) RenameClass(ctx context.Context, teacher *model.User, classID uuid.UUID, input contract.ClassInput) (contract.Class, error) {
-	name, err := normalizeName(input.Name)
+	name, err := apperror.RequireText("name", input.Name)
 	if err != nil {
 		return contract.Class{}, err
 	}
@@ -139,14 +138,6 @@ func (s *Service) selectClasses(ctx context.Context, user *model.User) *gorm.DB 
 func updateOwned(db *gorm.DB, teacher *model.User, classID uuid.UUID, column string, value any) error {
 	result := db.Model(&model.Class{}).Where("id = ? AND teacher_id = ?", classID, teacher.ID).Update(column, value)
 	return database.RequireAffected(result, "class")
-}
-
-func normalizeName(name string) (string, error) {
-	name = strings.TrimSpace(name)
-	if name == "" {
-		return "", apperror.NewInvalidField("name", apperror.FieldRequired, "must not be blank")
-	}
-	return name, nil
 }
 
 func presentClass(row classRow, viewer *model.User) contract.Class {

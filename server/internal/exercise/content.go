@@ -9,7 +9,6 @@ import (
 	"tongzhuo/server/internal/apperror"
 	"tongzhuo/server/internal/chinese"
 	"tongzhuo/server/internal/contract"
-	"tongzhuo/server/internal/database"
 )
 
 // typeRules holds what differs between exercise types.
@@ -97,9 +96,12 @@ func normalizeReadings(readings []contract.ReadingOverride, texts []string) ([]c
 
 // trimTexts trims each entry of the list in field and refuses a blank one.
 func trimTexts(field string, texts []string) ([]string, error) {
-	trimmed := database.MapRows(texts, strings.TrimSpace)
-	if index := slices.Index(trimmed, ""); index >= 0 {
-		return nil, newRequiredError(fmt.Sprintf("%s.%d", field, index))
+	trimmed := make([]string, len(texts))
+	for index, text := range texts {
+		var err error
+		if trimmed[index], err = apperror.RequireText(fmt.Sprintf("%s.%d", field, index), text); err != nil {
+			return nil, err
+		}
 	}
 	return trimmed, nil
 }

@@ -1,8 +1,6 @@
 package exercise
 
 import (
-	"strings"
-
 	"tongzhuo/server/internal/apperror"
 	"tongzhuo/server/internal/chinese"
 	"tongzhuo/server/internal/contract"
@@ -13,10 +11,9 @@ func normalizeOpenQuestion(_ contract.ExerciseContent, content *contract.Exercis
 	return requireQuestion(*content)
 }
 
-func normalizeDialogue(input contract.ExerciseContent, content *contract.ExerciseContent) error {
-	content.Scenario = strings.TrimSpace(input.Scenario)
-	if content.Scenario == "" {
-		return newRequiredError("scenario")
+func normalizeDialogue(input contract.ExerciseContent, content *contract.ExerciseContent) (err error) {
+	if content.Scenario, err = apperror.RequireText("scenario", input.Scenario); err != nil {
+		return err
 	}
 	if input.Dialogue == nil {
 		return newRequiredError("dialogue")
@@ -32,8 +29,8 @@ func normalizeDialogue(input contract.ExerciseContent, content *contract.Exercis
 		{"dialogue.openingLine", &setup.OpeningLine},
 	}
 	for _, field := range fields {
-		if *field.value = strings.TrimSpace(*field.value); *field.value == "" {
-			return newRequiredError(field.name)
+		if *field.value, err = apperror.RequireText(field.name, *field.value); err != nil {
+			return err
 		}
 	}
 	content.Dialogue = &setup

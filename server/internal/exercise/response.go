@@ -95,10 +95,11 @@ func normalizeDialogueResponse(_ contract.ExerciseContent, response contract.Ans
 	studentTurnCount := 0
 	for index := range turns {
 		turn := &turns[index]
-		turn.Text, turn.AudioURL = strings.TrimSpace(turn.Text), ""
-		if turn.Text == "" {
-			return response, newRequiredError(fmt.Sprintf("response.turns.%d.text", index))
+		text, err := apperror.RequireText(fmt.Sprintf("response.turns.%d.text", index), turn.Text)
+		if err != nil {
+			return response, err
 		}
+		turn.Text, turn.AudioURL = text, ""
 		if turn.Role == contract.DialogueTurnRoleUser {
 			studentTurnCount++
 		}

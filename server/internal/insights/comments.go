@@ -3,7 +3,6 @@ package insights
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -35,10 +34,11 @@ func (s *Service) ListSavedComments(ctx context.Context, teacher *model.User) (c
 
 // SaveComment adds a comment unless its text is already saved, and returns the list.
 func (s *Service) SaveComment(ctx context.Context, teacher *model.User, text string) (contract.SavedCommentList, error) {
-	comment := savedComment{ID: uuid.New(), TeacherID: teacher.ID, Text: strings.TrimSpace(text)}
-	if comment.Text == "" {
-		return contract.SavedCommentList{}, apperror.NewInvalidField("text", apperror.FieldRequired, "must not be blank")
+	text, err := apperror.RequireText("text", text)
+	if err != nil {
+		return contract.SavedCommentList{}, err
 	}
+	comment := savedComment{ID: uuid.New(), TeacherID: teacher.ID, Text: text}
 	list, err := s.ListSavedComments(ctx, teacher)
 	if err != nil {
 		return list, err

@@ -49,7 +49,7 @@ func (s *Service) GetDialogueReply(ctx context.Context, user *model.User, reques
 		return contract.DialogueReply{}, err
 	}
 	input := buildRolePlay(request.Scenario, request.Dialogue, request.Turns)
-	reply, err := aiquota.Run(ctx, s.quota, user, func() (partnerReply, error) {
+	reply, err := aiquota.Run(ctx, s.quota, user, func(ctx context.Context) (partnerReply, error) {
 		return ai.Complete(ctx, s.client, ai.Request{Prompt: PromptDialogueTurn, Learner: ai.NewLearner(user), Input: input},
 			func(reply *partnerReply) error { return requireChinese(reply.Text) })
 	})
@@ -70,7 +70,7 @@ func (s *Service) GetDialogueHint(ctx context.Context, user *model.User, request
 		return contract.DialogueHint{}, err
 	}
 	input := buildRolePlay(request.Scenario, request.Dialogue, request.Turns)
-	reply, err := aiquota.Run(ctx, s.quota, user, func() (hintReply, error) {
+	reply, err := aiquota.Run(ctx, s.quota, user, func(ctx context.Context) (hintReply, error) {
 		return ai.Complete(ctx, s.client, ai.Request{Prompt: PromptDialogueHint, Learner: ai.NewLearner(user), Input: input},
 			func(reply *hintReply) error { return requireChinese(reply.Phrase) })
 	})
@@ -87,8 +87,8 @@ func validateTurns(turns []contract.DialogueTurn, lastRole contract.DialogueTurn
 		if expected := roles[index%len(roles)]; turn.Role != expected {
 			return apperror.NewInvalidField(fmt.Sprintf("turns.%d.role", index), apperror.FieldInvalid, "must be %s", expected)
 		}
-		if strings.TrimSpace(turn.Text) == "" {
-			return apperror.NewInvalidField(fmt.Sprintf("turns.%d.text", index), apperror.FieldRequired, "is required")
+		if _, err := apperror.RequireText(fmt.Sprintf("turns.%d.text", index), turn.Text); err != nil {
+			return err
 		}
 	}
 	if len(turns) == 0 || turns[len(turns)-1].Role != lastRole {

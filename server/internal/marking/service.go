@@ -41,7 +41,7 @@ func (s *Service) MarkAnswer(ctx context.Context, user *model.User, request cont
 	if err != nil {
 		return contract.MarkResult{}, err
 	}
-	feedback, err := aiquota.Run(ctx, s.quota, user, func() (contract.AnswerFeedback, error) {
+	feedback, err := aiquota.Run(ctx, s.quota, user, func(ctx context.Context) (contract.AnswerFeedback, error) {
 		return mark(ctx, Input{StudentID: user.ID, Learner: ai.NewLearner(user), Exercise: content, Response: response})
 	})
 	if err != nil {

@@ -48,7 +48,7 @@ func (s *Service) summarizeAnswers(ctx context.Context, student *model.User, rep
 	}
 	request := ai.Request{Prompt: "placement-report", Learner: ai.NewLearner(student), Input: input}
 	request.Learner.Level = report.Level
-	return aiquota.Run(ctx, s.quota, student, func() (summaryReply, error) {
+	return aiquota.Run(ctx, s.quota, student, func(ctx context.Context) (summaryReply, error) {
 		return ai.Complete[summaryReply](ctx, s.client, request, nil)
 	})
 }

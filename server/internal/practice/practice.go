@@ -110,7 +110,7 @@ func (s *Service) generateExercises(ctx context.Context, student *model.User, re
 	if err != nil {
 		return nil, err
 	}
-	return aiquota.Run(ctx, s.options.Quota, student, func() ([]contract.ExerciseContent, error) {
+	return aiquota.Run(ctx, s.options.Quota, student, func(ctx context.Context) ([]contract.ExerciseContent, error) {
 		exercises, err := setGenerator.generateSet(ctx, request)
 		if err != nil {
 			return nil, err

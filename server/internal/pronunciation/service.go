@@ -67,7 +67,7 @@ func (s *Service) AssessForCaller(ctx context.Context, user *model.User, request
 	if request.Mode != contract.SpeakingModeFree {
 		return s.Assess(ctx, request)
 	}
-	return aiquota.Run(ctx, s.quota, user, func() (contract.SpeechResult, error) { return s.Assess(ctx, request) })
+	return aiquota.Run(ctx, s.quota, user, func(ctx context.Context) (contract.SpeechResult, error) { return s.Assess(ctx, request) })
 }
 
 // Assess scores a recording; free speech is transcribed first. FindIssue recognizes the error for a

@@ -47,11 +47,12 @@ func NewService(db *gorm.DB, provider *ai.Client, config ai.Config, files *stora
 
 // SynthesizePrompt is Synthesize for a teacher's request, which counts against the daily quota.
 func (s *Service) SynthesizePrompt(ctx context.Context, user *model.User, text string) (contract.StoredFile, error) {
-	if strings.TrimSpace(text) == "" {
-		return contract.StoredFile{}, apperror.NewInvalidField("text", apperror.FieldRequired, "is required")
+	text, err := apperror.RequireText("text", text)
+	if err != nil {
+		return contract.StoredFile{}, err
 	}
 	return s.loadOrCreate(ctx, user.ID, text, func(text string) (speech.Audio, error) {
-		return aiquota.Run(ctx, s.quota, user, func() (speech.Audio, error) { return s.requestAudio(ctx, text) })
+		return aiquota.Run(ctx, s.quota, user, func(ctx context.Context) (speech.Audio, error) { return s.requestAudio(ctx, text) })
 	})
 }
 
