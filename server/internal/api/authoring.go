@@ -5,9 +5,13 @@ import (
 	"net/http"
 
 	"github.com/gin-gonic/gin"
+	"golang.org/x/sync/semaphore"
 
 	"tongzhuo/server/internal/authoring"
 )
+
+// wordListSlot admits one file at a time, since a workbook's size says little about the work of reading it.
+var wordListSlot = semaphore.NewWeighted(1)
 
 // ParseWordListText serves POST /word-lists/text.
 func (s *Server) ParseWordListText(_ context.Context, request ParseWordListTextRequestObject) (ParseWordListTextResponseObject, error) {
@@ -21,6 +25,10 @@ func (s *Server) parseWordListFile(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
+	if err := wordListSlot.Acquire(c.Request.Context(), 1); err != nil {
+		return err
+	}
+	defer wordListSlot.Release(1)
 	list, err := authoring.ParseWordListFile(data, c.Query("encoding"), c.Query("sheet"), c.QueryArray("roles"))
 	if err != nil {
 		return err

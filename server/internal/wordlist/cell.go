@@ -19,6 +19,8 @@ const maxWordCellBytes = 512
 var (
 	// Anki media references and terminal colour codes.
 	markupPattern = regexp.MustCompile(`\[sound:[^\]]*\]|\x1b\[[0-9;]*m|\*\*`)
+	// What a spreadsheet shows for a formula that failed.
+	formulaErrorPattern = regexp.MustCompile(`^#(?:N/A|NAME\?|(?:DIV/0|NULL|NUM|REF|VALUE|SPILL|CALC)!)$`)
 	// "1.", "(2)", "#3", "④", "五、" or a bullet at the start of an entry.
 	numberingPattern = regexp.MustCompile(`^(?:[(（#]?\p{Nd}{1,4}(?:[.．、:：)）]\s*|\s+)|[①-⑳]\s*|[-*•·●○▪–—]\s*)+`)
 	// A headword followed by notes in brackets: 苹果[蘋果], 苹果 (píngguǒ), 苹果（名）.
@@ -30,7 +32,11 @@ var (
 func hasLetter(text string) bool { return strings.ContainsFunc(text, unicode.IsLetter) }
 
 // cleanCell removes markup and invisible characters, composes accents and collapses white space.
+// A formula error becomes an empty cell.
 func cleanCell(cell string) string {
+	if formulaErrorPattern.MatchString(cell) {
+		return ""
+	}
 	if strings.ContainsAny(cell, "<&") {
 		cell = stripHTML(cell)
 	}

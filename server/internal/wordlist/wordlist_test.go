@@ -244,6 +244,15 @@ func TestParseFileReadsChosenSheet(t *testing.T) {
 	assert.Equal(t, expectedWords[1:2], formatWords(list))
 }
 
+func TestParseFileReadsFormulaErrorAsEmptyCell(t *testing.T) {
+	sheets := map[string][][]any{"Week 1": {{"#REF!", "苹果", "apple"}, {2, "银行", "#N/A"}, {3, "朋友", "friend"}}}
+
+	list, err := wordlist.ParseFile(buildWorkbook(t, sheets), wordlist.Options{})
+
+	require.NoError(t, err)
+	assert.Equal(t, expectedWords[:3], formatWords(list))
+}
+
 func TestParseFileNamesCauseOfRefusal(t *testing.T) {
 	var picture bytes.Buffer
 	require.NoError(t, png.Encode(&picture, image.NewGray(image.Rect(0, 0, 1, 1))))
