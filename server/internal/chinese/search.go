@@ -32,9 +32,15 @@ type searchRow struct {
 	letters, meanings string
 }
 
+// getSearchRows keeps the lexicon's order, so that a search reads memory sequentially.
 var getSearchRows = sync.OnceValue(func() []searchRow {
 	var rows []searchRow
-	for _, word := range getLexemesByFrequency() {
+	lexemes := getLexicon().lexemes
+	for wordIndex := range lexemes {
+		word := &lexemes[wordIndex]
+		if word.records[0].meanings == "" {
+			continue
+		}
 		for index := range word.records {
 			record := &word.records[index]
 			rows = append(rows, searchRow{word, record, extractLetters(record.pinyin), strings.ToLower(record.meanings)})
@@ -76,7 +82,9 @@ func Search(query string, limit int) []Entry {
 		}
 		results = append(results, result{row, score})
 	}
-	slices.SortStableFunc(results, func(a, b result) int { return cmp.Compare(b.score, a.score) })
+	slices.SortStableFunc(results, func(a, b result) int {
+		return cmp.Or(cmp.Compare(b.score, a.score), b.row.word.frequency-a.row.word.frequency)
+	})
 
 	var entries []Entry
 	for _, result := range results {
