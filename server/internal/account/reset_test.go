@@ -2,13 +2,11 @@ package account_test
 
 import (
 	"net/http"
-	"regexp"
 	"strings"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 	"golang.org/x/text/width"
 
 	"tongzhuo/server/internal/contract"
@@ -17,18 +15,9 @@ import (
 
 const replacementPassword = "a new password"
 
-var resetCodePattern = regexp.MustCompile(`(?m)^\d{8}$`)
-
 func sendResetRequest(app *testapp.App, email string) testapp.Response {
 	defer app.Services.PasswordResets.WaitForDeliveries()
 	return app.NewAnonymous().Send("POST", "/auth/password-reset", contract.PasswordResetRequest{Email: email})
-}
-
-func requestResetCode(t *testing.T, app *testapp.App, email string) string {
-	sendResetRequest(app, email).RequireSuccess()
-	messages := app.Mailbox.ListMessages(email)
-	require.NotEmpty(t, messages)
-	return resetCodePattern.FindString(messages[len(messages)-1].Body)
 }
 
 func confirmReset(app *testapp.App, email, code string) testapp.Response {
@@ -44,7 +33,7 @@ func TestResetReplacesThePassword(t *testing.T) {
 	app := testapp.Start(t)
 	user := app.CreateStudent()
 
-	confirmReset(app, user.Email, requestResetCode(t, app, user.Email)).RequireSuccess()
+	confirmReset(app, user.Email, app.RequestResetCode(user.Email)).RequireSuccess()
 
 	sendLogIn(app, user.Email, replacementPassword).RequireSuccess()
 	sendLogIn(app, user.Email, testapp.Password).RequireError(http.StatusBadRequest, "invalid_credentials")
@@ -54,7 +43,7 @@ func TestResetRevokesEverySession(t *testing.T) {
 	app := testapp.Start(t)
 	user := app.CreateStudent()
 
-	confirmReset(app, user.Email, requestResetCode(t, app, user.Email)).RequireSuccess()
+	confirmReset(app, user.Email, app.RequestResetCode(user.Email)).RequireSuccess()
 
 	user.Send("GET", "/me", nil).RequireError(http.StatusUnauthorized, "unauthorized")
 }
@@ -62,7 +51,7 @@ func TestResetRevokesEverySession(t *testing.T) {
 func TestResetAcceptsACodeAsTyped(t *testing.T) {
 	app := testapp.Start(t)
 	user := app.CreateStudent()
-	code := requestResetCode(t, app, user.Email)
+	code := app.RequestResetCode(user.Email)
 
 	confirmReset(app, " "+strings.ToUpper(user.Email), width.Widen.String(code[:4]+" "+code[4:])).RequireSuccess()
 }
@@ -80,7 +69,7 @@ func TestResetRefusesACodeThatIsNoLongerValid(t *testing.T) {
 	app := testapp.Start(t)
 	for name, invalidate := range map[string]func(email, code string){
 		"used":     func(email, code string) { confirmReset(app, email, code).RequireSuccess() },
-		"replaced": func(email, _ string) { requestResetCode(t, app, email) },
+		"replaced": func(email, _ string) { app.RequestResetCode(email) },
 		"expired":  func(_, _ string) { app.AdvanceClock(16 * time.Minute) },
 		"five wrong attempts": func(email, _ string) {
 			for range 5 {
@@ -89,7 +78,7 @@ func TestResetRefusesACodeThatIsNoLongerValid(t *testing.T) {
 		},
 	} {
 		email := app.CreateStudent().Email
-		code := requestResetCode(t, app, email)
+		code := app.RequestResetCode(email)
 
 		invalidate(email, code)
 
@@ -100,7 +89,7 @@ func TestResetRefusesACodeThatIsNoLongerValid(t *testing.T) {
 func TestResetAcceptsTheFifthAttempt(t *testing.T) {
 	app := testapp.Start(t)
 	email := app.CreateStudent().Email
-	code := requestResetCode(t, app, email)
+	code := app.RequestResetCode(email)
 	for range 4 {
 		confirmReset(app, email, "wrong")
 	}
@@ -111,9 +100,9 @@ func TestResetAcceptsTheFifthAttempt(t *testing.T) {
 func TestResetRefusesAnotherUsersCode(t *testing.T) {
 	app := testapp.Start(t)
 	first, second := app.CreateStudent(), app.CreateStudent()
-	requestResetCode(t, app, second.Email)
+	app.RequestResetCode(second.Email)
 
-	confirmReset(app, second.Email, requestResetCode(t, app, first.Email)).RequireError(http.StatusBadRequest, "invalid_reset_code")
+	confirmReset(app, second.Email, app.RequestResetCode(first.Email)).RequireError(http.StatusBadRequest, "invalid_reset_code")
 }
 
 func TestResetRequestsAreLimitedPerAddress(t *testing.T) {
@@ -133,7 +122,7 @@ func TestResetMailIsWrittenInEveryInterfaceLanguage(t *testing.T) {
 		user := app.CreateStudent()
 		user.Send("PATCH", "/me", map[string]any{"uiLanguage": language}).RequireSuccess()
 
-		requestResetCode(t, app, user.Email)
+		app.RequestResetCode(user.Email)
 
 		message := app.Mailbox.ListMessages(user.Email)[0]
 		assert.NotContains(t, message.Body, "%!", language)

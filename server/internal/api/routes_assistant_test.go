@@ -23,9 +23,13 @@ func createTranslation(f fixture) contract.Translation {
 
 func init() {
 	addRouteCases(map[string]routeCase{
-		"POST /ai/chat":       {anyRole, true, func(f fixture) (string, any) { return "/ai/chat", createChatThread(f) }},
-		"POST /voice-threads": {anyRole, false, useRequest("/voice-threads", contract.VoiceStart{Topic: contract.VoiceTopicFood})},
+		"POST /ai/chat": {anyRole, true, func(f fixture) (string, any) {
+			return "/ai/chat", contract.ChatRequest{ThreadID: createChatThread(f).ThreadID, MessageID: uuid.New(), Text: "Why?"}
+		}},
+		"POST /voice-threads": {anyRole, false, useRequest("/voice-threads", contract.VoiceStart{Topic: contract.VoiceTopicFamily})},
 		"POST /ai/voice": {anyRole, true, func(f fixture) (string, any) {
+			f.App.Provider.SetTranscript(recordings.StudyText)
+			f.App.Provider.SetReply("voice-turn", `{"reply": "为什么？", "translation": "Why?"}`)
 			thread := testapp.Call[contract.ChatThread](f.Student, "POST", "/voice-threads", contract.VoiceStart{Topic: contract.VoiceTopicFood})
 			fields := map[string]string{"threadId": thread.ID.String(), "messageId": uuid.NewString()}
 			return "/ai/voice", testapp.Form{Fields: fields, File: recordings.Study}
@@ -40,7 +44,8 @@ func init() {
 		"GET /chat-threads/{id}/messages": {anyRole, true, func(f fixture) (string, any) {
 			return "/chat-threads/" + createChatThread(f).ThreadID.String() + "/messages", nil
 		}},
-		"POST /ai/translate": {anyRole, false, useRequest("/ai/translate", contract.TranslationRequest{Text: "tea"})},
+		"POST /ai/translate": {anyRole, false, useProviderReply("/ai/translate", contract.TranslationRequest{Text: "tea"},
+			"translate", `{"sourceLanguage": "en", "chinese": "茶"}`)},
 		"GET /translations": {anyRole, false, func(f fixture) (string, any) {
 			createTranslation(f)
 			return "/translations", nil

@@ -30,14 +30,30 @@ func useExercise(pattern string, body any) func(fixture) (string, any) {
 	}
 }
 
+func useDraft(pattern string) func(fixture) (string, any) {
+	return func(f fixture) (string, any) {
+		return fmt.Sprintf(pattern, f.Teacher.CreateDraft(f.Class, testapp.BuildChoice()).Assignment.ID), nil
+	}
+}
+
+// startNewAssignment returns an unsent answer to a new assignment that the fixture's student has started.
+func startNewAssignment(f fixture) contract.AnswerInput {
+	assignment := f.Teacher.Publish(f.Class, testapp.BuildChoice())
+	return contract.AnswerInput{
+		SubmissionID: f.Student.StartSubmission(assignment.Assignment.ID).ID, ExerciseID: assignment.ExerciseIds[0], Response: testapp.ChooseOption(0),
+	}
+}
+
 func init() {
 	addRouteCases(map[string]routeCase{
 		"GET /health": {public, false, useRequest("/health", nil)},
 		"GET /ready":  {public, false, useRequest("/ready", nil)},
 		"GET /info":   {public, false, useRequest("/info", nil)},
-		"POST /auth/signup": {public, false, useRequest("/auth/signup", contract.SignUpRequest{
-			Email: "new@example.com", Password: testapp.Password, DisplayName: "New", Role: contract.RoleStudent, UILanguage: contract.LanguageEn,
-		})},
+		"POST /auth/signup": {public, false, func(fixture) (string, any) {
+			return "/auth/signup", contract.SignUpRequest{
+				Email: uuid.NewString() + "@example.com", Password: testapp.Password, DisplayName: "New", Role: contract.RoleStudent, UILanguage: contract.LanguageEn,
+			}
+		}},
 		"POST /auth/login": {public, false, func(f fixture) (string, any) {
 			return "/auth/login", contract.LogInRequest{Email: f.Student.Email, Password: testapp.Password}
 		}},
@@ -74,23 +90,26 @@ func init() {
 		}},
 		"GET /assignments/{id}":             {anyRole, true, useAssignment("/assignments/%s", nil)},
 		"PATCH /assignments/{id}":           {teacherOnly, true, useAssignment("/assignments/%s", contract.AssignmentUpdate{Title: "Renamed"})},
-		"DELETE /assignments/{id}":          {teacherOnly, true, useAssignment("/assignments/%s", nil)},
-		"POST /assignments/{id}/publish":    {teacherOnly, true, useAssignment("/assignments/%s/publish", nil)},
+		"DELETE /assignments/{id}":          {teacherOnly, true, useDraft("/assignments/%s")},
+		"POST /assignments/{id}/publish":    {teacherOnly, true, useDraft("/assignments/%s/publish")},
 		"POST /assignments/{id}/close":      {teacherOnly, true, useAssignment("/assignments/%s/close", nil)},
 		"GET /assignments/{id}/submissions": {teacherOnly, true, useAssignment("/assignments/%s/submissions", nil)},
 		"POST /assignments/{id}/return-all": {teacherOnly, true, useAssignment("/assignments/%s/return-all", nil)},
 
 		"POST /submissions": {studentOnly, true, func(f fixture) (string, any) {
-			return "/submissions", contract.SubmissionStart{ID: uuid.New(), AssignmentID: f.Assignment.ID}
+			return "/submissions", contract.SubmissionStart{ID: uuid.New(), AssignmentID: f.Teacher.Publish(f.Class, testapp.BuildChoice()).Assignment.ID}
 		}},
-		"GET /submissions/{id}":         {anyRole, true, useSubmission("/submissions/%s", nil)},
-		"POST /submissions/{id}/submit": {studentOnly, true, useSubmission("/submissions/%s/submit", contract.SubmitRequest{})},
+		"GET /submissions/{id}": {anyRole, true, useSubmission("/submissions/%s", nil)},
+		"POST /submissions/{id}/submit": {studentOnly, true, func(f fixture) (string, any) {
+			input := startNewAssignment(f)
+			f.Student.SendAnswer(input.SubmissionID, input.ExerciseID, input.Response).RequireSuccess()
+			return fmt.Sprintf("/submissions/%s/submit", input.SubmissionID), contract.SubmitRequest{}
+		}},
 		"POST /submissions/{id}/retry":  {anyRole, true, useSubmission("/submissions/%s/retry", nil)},
 		"PUT /submissions/{id}/review":  {teacherOnly, true, useSubmission("/submissions/%s/review", contract.Review{TeacherScore: new(90)})},
 		"POST /submissions/{id}/reopen": {teacherOnly, true, useSubmission("/submissions/%s/reopen", nil)},
 		"PUT /answers/{id}": {studentOnly, true, func(f fixture) (string, any) {
-			input := contract.AnswerInput{SubmissionID: f.Result.Submission.ID, ExerciseID: f.ExerciseIds[0], Response: testapp.ChooseOption(0)}
-			return "/answers/" + uuid.NewString(), input
+			return "/answers/" + uuid.NewString(), startNewAssignment(f)
 		}},
 
 		"PUT /files/{id}": {anyRole, false, func(fixture) (string, any) {

@@ -11,6 +11,8 @@ func init() {
 		"POST /ai/placement": {studentOnly, false, useRequest("/ai/placement", nil)},
 		"PUT /ai/placement/{id}/report": {studentOnly, true, func(f fixture) (string, any) {
 			attempt := testapp.Call[contract.PlacementAttempt](f.Student, "POST", "/ai/placement", nil)
+			f.Student.Submit(attempt.SubmissionID)
+			f.App.Provider.SetReply("placement-report", `{"strengths": ["Reading"], "weaknesses": ["Tones"]}`)
 			return "/ai/placement/" + attempt.SubmissionID.String() + "/report", nil
 		}},
 		"PUT /me/starting-level": {studentOnly, false, useRequest("/me/starting-level", contract.StartingLevel{Level: 2})},

@@ -1,9 +1,11 @@
 package testapp
 
 import (
+	"regexp"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"tongzhuo/server/internal/contract"
 )
@@ -24,6 +26,18 @@ func (a *App) CreateUser(role contract.Role, displayName string) *Client {
 		Email: uuid.NewString() + "@example.com", Password: Password, DisplayName: displayName, Role: role, UILanguage: contract.LanguageEn,
 	})
 	return &Client{Profile: session.Profile, Token: session.Token, app: a}
+}
+
+var resetCodePattern = regexp.MustCompile(`(?m)^\d{8}$`)
+
+// RequestResetCode asks for a password reset and returns the code that was mailed to email.
+func (a *App) RequestResetCode(email string) string {
+	a.t.Helper()
+	a.NewAnonymous().Send("POST", "/auth/password-reset", contract.PasswordResetRequest{Email: email}).RequireSuccess()
+	a.Services.PasswordResets.WaitForDeliveries()
+	messages := a.Mailbox.ListMessages(email)
+	require.NotEmpty(a.t, messages)
+	return resetCodePattern.FindString(messages[len(messages)-1].Body)
 }
 
 // CreateClass creates a class that this teacher owns.
