@@ -11,7 +11,7 @@ FROM scratch
 COPY --from=build /etc/ssl/certs/ca-certificates.crt /etc/ssl/certs/
 COPY --from=build /output/tongzhuo-server /tongzhuo-server
 COPY --from=build --chown=65532:65532 /output/files /files
-# Reading a large spreadsheet needs a temporary directory.
+# An account export is assembled in the temporary directory.
 COPY --from=build --chown=65532:65532 /output/files /tmp
 USER 65532:65532
 ENV FILE_DIRECTORY=/files

@@ -86,7 +86,7 @@ func (s *Store) Save(ctx context.Context, file model.File, data []byte) (contrac
 		return renameio.WriteFile(s.buildDiskPath(file.ID, file.Kind), data, 0o600, renameio.WithTempDir(s.directory))
 	})
 	if err != nil {
-		return contract.StoredFile{}, fmt.Errorf("save file %s: %w", file.ID, translateDiskError(err))
+		return contract.StoredFile{}, fmt.Errorf("save file %s: %w", file.ID, TranslateDiskError(err))
 	}
 	return contract.StoredFile{ID: file.ID, Kind: file.Kind, URL: s.SignPath(file.ID, file.Kind), DurationMs: file.DurationMs}, nil
 }

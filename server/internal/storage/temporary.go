@@ -19,13 +19,13 @@ var partialFileName = regexp.MustCompile(`^\.[0-9a-f-]{36}\.(jpg|wav)\d+$`)
 func (s *Store) Spool(source io.Reader) (*os.File, int64, error) {
 	file, err := os.CreateTemp(s.directory, ".spool")
 	if err != nil {
-		return nil, 0, translateDiskError(err)
+		return nil, 0, TranslateDiskError(err)
 	}
 	removeErr := os.Remove(file.Name())
 	size, copyErr := io.Copy(file, source)
 	_, seekErr := file.Seek(0, io.SeekStart)
 	if err := errors.Join(removeErr, copyErr, seekErr); err != nil {
-		return nil, 0, translateDiskError(errors.Join(err, file.Close()))
+		return nil, 0, TranslateDiskError(errors.Join(err, file.Close()))
 	}
 	return file, size, nil
 }
@@ -49,7 +49,8 @@ func (s *Store) RemovePartialFiles(cutoff time.Time) error {
 	return errors.Join(failures...)
 }
 
-func translateDiskError(err error) error {
+// TranslateDiskError returns ErrFull for a write that failed for lack of space, and otherwise err.
+func TranslateDiskError(err error) error {
 	if errors.Is(err, syscall.ENOSPC) || errors.Is(err, syscall.EDQUOT) || errors.Is(err, syscall.EFBIG) {
 		return ErrFull
 	}

@@ -62,12 +62,12 @@ func (s *Service) Export(ctx context.Context, user *model.User) (*os.File, error
 	}
 	archive, err := os.CreateTemp("", "export-*.zip")
 	if err != nil {
-		return nil, err
+		return nil, storage.TranslateDiskError(err)
 	}
 	// An unlinked file lasts until it is closed.
 	err = errors.Join(os.Remove(archive.Name()), s.writeArchive(archive, data))
 	if _, seekErr := archive.Seek(0, io.SeekStart); err != nil || seekErr != nil {
-		return nil, errors.Join(err, seekErr, archive.Close())
+		return nil, storage.TranslateDiskError(errors.Join(err, seekErr, archive.Close()))
 	}
 	return archive, nil
 }

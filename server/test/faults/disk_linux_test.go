@@ -24,12 +24,17 @@ func buildCompactPNG(t *testing.T) []byte {
 	return buffer.Bytes()
 }
 
-// A limit on the size of the server's files makes a write fail part-way, as a full disk does, and
-// needs no privilege to mount a small file system.
-func TestFullDiskGivesClearErrorAndNoPartialFile(t *testing.T) {
-	const limitBytes = 8 << 10
-	d := prepareDeployment(t).start(1)
+const limitBytes = 8 << 10
+
+// limitFileSize makes the server's writes fail part-way, as a full disk does, without the privilege
+// to mount a small file system.
+func limitFileSize(t *testing.T, d *deployment) {
 	require.NoError(t, unix.Prlimit(d.servers[0].PID, unix.RLIMIT_FSIZE, &unix.Rlimit{Cur: limitBytes, Max: limitBytes}, nil))
+}
+
+func TestFullDiskGivesClearErrorAndNoPartialFile(t *testing.T) {
+	d := prepareDeployment(t).start(1)
+	limitFileSize(t, d)
 	// The recording fails while it arrives. The image arrives whole and fails when stored as a larger JPEG.
 	uploads := map[string][]byte{"audio": testapp.BuildWAV(time.Second), "image": buildCompactPNG(t)}
 	require.Less(t, len(uploads["image"]), limitBytes*3/4)
@@ -46,4 +51,15 @@ func TestFullDiskGivesClearErrorAndNoPartialFile(t *testing.T) {
 	var rowCount int64
 	require.NoError(t, d.db.Table("files").Count(&rowCount).Error)
 	assert.Zero(t, rowCount)
+}
+
+func TestFullDiskGivesClearErrorForAnExport(t *testing.T) {
+	d := prepareDeployment(t).start(1)
+	contentType, body := testapp.EncodeForm(t, testapp.Form{Fields: map[string]string{"kind": "audio"}, File: testapp.BuildWAV(time.Second)})
+	require.NoError(t, d.sendRequest(school.Request{Method: "PUT", Path: "/files/" + uuid.NewString(), Body: body, ContentType: contentType}))
+	limitFileSize(t, d)
+
+	err := d.sendRequest(school.Request{Method: "GET", Path: "/account/export"})
+
+	assert.ErrorContains(t, err, `status 507: {"code":"storage_full"`)
 }
