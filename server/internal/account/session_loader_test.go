@@ -1,6 +1,7 @@
 package account_test
 
 import (
+	"context"
 	"net/http"
 	"sync"
 	"testing"
@@ -41,6 +42,19 @@ func TestLogOutRevokesTheTokenOnAnotherInstance(t *testing.T) {
 	student.Send("POST", "/auth/logout", nil).RequireSuccess()
 
 	studentOnSecond.Send("GET", "/me", nil).RequireError(http.StatusUnauthorized, "unauthorized")
+}
+
+func TestSessionLookupThatTimesOutIsUnavailableAndNotUnauthorized(t *testing.T) {
+	app := testapp.Start(t)
+	student := app.CreateStudent()
+	expireQuery := func(query *gorm.DB) {
+		expired, cancel := context.WithTimeout(query.Statement.Context, 0)
+		defer cancel()
+		query.Statement.Context = expired
+	}
+	require.NoError(t, app.DB.Callback().Query().Before("gorm:query").Register("expire", expireQuery))
+
+	student.Send("GET", "/me", nil).RequireError(http.StatusServiceUnavailable, "unavailable")
 }
 
 func TestRequestAfterRevocationDoesNotShareAnEarlierLookup(t *testing.T) {

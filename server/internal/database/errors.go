@@ -1,6 +1,7 @@
 package database
 
 import (
+	"context"
 	"database/sql/driver"
 	"errors"
 	"io"
@@ -18,8 +19,8 @@ const (
 	codeDiskFull              = "53100"
 )
 
-// IsUnavailable reports whether err is a lost or refused connection, or the reply of a PostgreSQL
-// server that is stopping or has become a standby.
+// IsUnavailable reports whether err is a lost or refused connection, a timeout, or the reply of a
+// PostgreSQL server that is stopping or has become a standby.
 func IsUnavailable(err error) bool {
 	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError {
 		return true
@@ -29,7 +30,7 @@ func IsUnavailable(err error) bool {
 	}
 	code := getSQLState(err)
 	return strings.HasPrefix(code, classConnectionException) || strings.HasPrefix(code, classOperatorIntervention) ||
-		code == codeReadOnlyTransaction ||
+		code == codeReadOnlyTransaction || errors.Is(err, context.DeadlineExceeded) ||
 		errors.Is(err, driver.ErrBadConn) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
 }
 

@@ -49,7 +49,7 @@ func parseText(t *testing.T, text string) wordlist.List {
 	return list
 }
 
-func buildWorkbook(t *testing.T, sheets map[string][][]any) []byte {
+func buildWorkbook(t testing.TB, sheets map[string][][]any) []byte {
 	t.Helper()
 	file := excelize.NewFile()
 	for _, name := range []string{"Notes", "Week 1", "Week 2"} {
@@ -288,6 +288,7 @@ func FuzzParseFile(f *testing.F) {
 	for _, path := range paths {
 		f.Add(readFixture(f, filepath.Base(path)))
 	}
+	f.Add(buildWorkbook(f, weeklySheets))
 	f.Fuzz(func(t *testing.T, data []byte) {
 		list, err := wordlist.ParseFile(data, wordlist.Options{})
 		if err != nil {
