@@ -6,18 +6,21 @@ import { translateFieldError } from '@/services/api/errors';
 
 import { TextField, type TextFieldProps } from './text-field';
 
-interface FormFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormFieldProps<Values extends FieldValues, Output = Values> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'ref'
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Makes the return key a Next key that keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 /** A TextField bound to react-hook-form. An error's message is a sentence or an error code. */
 export function FormField<Values extends FieldValues, Output = Values>({
   control,
   name,
+  onNext,
   ...fieldProps
 }: FormFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
@@ -28,6 +31,7 @@ export function FormField<Values extends FieldValues, Output = Values>({
   return (
     <TextField
       error={message && translateFieldError({ code: message, message })}
+      {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
       {...fieldProps}
       ref={inputRef}
       value={value ?? ''}

@@ -2,11 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
-} from '@/components/auth/credential-fields';
-import { FormField } from '@/components/ui/form-field';
+import { NewPasswordField, PasswordField } from '@/components/auth/credential-fields';
 import { FormFooter } from '@/components/ui/form-footer';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -17,7 +13,7 @@ import { passwordChangeSchema } from '@/services/account-forms';
 import { showToast } from '@/services/toast';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
-  const { t } = useTranslation(['account', 'auth', 'common']);
+  const { t } = useTranslation(['account', 'common']);
   const { changePassword } = useAccount();
   const form = useForm({
     resolver: zodResolver(passwordChangeSchema),
@@ -39,21 +35,15 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       footer={<FormFooter label={t('common:actions.save')} {...submission} />}
     >
       <Notice pose="idle" message={t('password.otherDevices')} />
-      <FormField
+      <PasswordField
         control={form.control}
         name="currentPassword"
         label={t('password.current')}
-        {...CURRENT_PASSWORD_INPUT_PROPS}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('newPassword')}
+        onNext={() => form.setFocus('newPassword')}
       />
-      <FormField
+      <NewPasswordField
         control={form.control}
         name="newPassword"
-        label={t('auth:newPassword')}
-        hint={t('auth:passwordHint')}
-        {...NEW_PASSWORD_INPUT_PROPS}
         returnKeyType="done"
         onSubmitEditing={submission.submit}
       />

@@ -3,9 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ExportRow } from '@/components/account/export-row';
-import { CURRENT_PASSWORD_INPUT_PROPS } from '@/components/auth/credential-fields';
+import { PasswordField } from '@/components/auth/credential-fields';
 import { useConfirm } from '@/components/ui/dialog';
-import { FormField } from '@/components/ui/form-field';
 import { FormFooter } from '@/components/ui/form-footer';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
@@ -17,7 +16,7 @@ import { accountDeletionSchema } from '@/services/account-forms';
 import { showToast } from '@/services/toast';
 
 export function DeleteAccountScreen() {
-  const { t } = useTranslation(['account', 'auth']);
+  const { t } = useTranslation('account');
   const { role, email } = useProfile();
   const confirm = useConfirm();
   const { deleteAccount } = useAccount();
@@ -55,12 +54,10 @@ export function DeleteAccountScreen() {
       <RowGroup>
         <ExportRow />
       </RowGroup>
-      <FormField
+      <PasswordField
         control={form.control}
         name="password"
-        label={t('auth:password')}
         hint={t('deletion.passwordHint')}
-        {...CURRENT_PASSWORD_INPUT_PROPS}
         returnKeyType="done"
         onSubmitEditing={submission.submit}
       />

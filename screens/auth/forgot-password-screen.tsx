@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EMAIL_INPUT_PROPS } from '@/components/auth/credential-fields';
+import { EmailField } from '@/components/auth/credential-fields';
 import { FormIntro } from '@/components/auth/form-intro';
-import { FormField } from '@/components/ui/form-field';
 import { FormFooter } from '@/components/ui/form-footer';
 import { Screen } from '@/components/ui/screen';
 import { useAuthentication } from '@/hooks/use-account';
@@ -30,11 +29,9 @@ export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotP
       footer={<FormFooter label={t('reset.sendCode')} {...submission} />}
     >
       <FormIntro pose="think" title={t('reset.requestTitle')} message={t('reset.requestMessage')} />
-      <FormField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('email')}
-        {...EMAIL_INPUT_PROPS}
         returnKeyType="send"
         onSubmitEditing={submission.submit}
       />

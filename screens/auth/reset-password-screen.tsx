@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/credential-fields';
+import { NewPasswordField } from '@/components/auth/credential-fields';
 import { FormIntro } from '@/components/auth/form-intro';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
@@ -45,12 +45,9 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         inputMode="numeric"
         autoComplete="one-time-code"
       />
-      <FormField
+      <NewPasswordField
         control={form.control}
         name="newPassword"
-        label={t('newPassword')}
-        hint={t('passwordHint')}
-        {...NEW_PASSWORD_INPUT_PROPS}
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />

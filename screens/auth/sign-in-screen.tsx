@@ -2,13 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  CURRENT_PASSWORD_INPUT_PROPS,
-  EMAIL_INPUT_PROPS,
-} from '@/components/auth/credential-fields';
+import { EmailField, PasswordField } from '@/components/auth/credential-fields';
 import { FormIntro } from '@/components/auth/form-intro';
 import { Button } from '@/components/ui/button';
-import { FormField } from '@/components/ui/form-field';
 import { FormFooter } from '@/components/ui/form-footer';
 import { Screen } from '@/components/ui/screen';
 import { useSession } from '@/contexts/session-context';
@@ -36,20 +32,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         title={t('welcomeBack')}
         message={t(expiredEmail ? 'sessionExpired' : 'signInMessage')}
       />
-      <FormField
-        control={form.control}
-        name="email"
-        label={t('email')}
-        {...EMAIL_INPUT_PROPS}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField
+      <EmailField control={form.control} name="email" onNext={() => form.setFocus('password')} />
+      <PasswordField
         control={form.control}
         name="password"
-        label={t('password')}
-        {...CURRENT_PASSWORD_INPUT_PROPS}
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from '@/components/auth/credential-fields';
+import { EmailField, NewPasswordField } from '@/components/auth/credential-fields';
 import { LanguageRow } from '@/components/auth/language-row';
 import { RolePicker } from '@/components/auth/role-picker';
 import { FormField } from '@/components/ui/form-field';
@@ -44,25 +44,13 @@ export function SignUpScreen() {
         maxCharacters={MAX_DISPLAY_NAME_LENGTH}
         autoComplete="name"
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('email')}
+        onNext={() => form.setFocus('email')}
       />
-      <FormField
-        control={form.control}
-        name="email"
-        label={t('email')}
-        {...EMAIL_INPUT_PROPS}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormField
+      <EmailField control={form.control} name="email" onNext={() => form.setFocus('password')} />
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('password')}
-        hint={t('passwordHint')}
-        {...NEW_PASSWORD_INPUT_PROPS}
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />
