@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionSheet } from '@/components/ui/action-sheet';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
-import { useClasses } from '@/hooks/use-classes';
+import { useOtherOpenClasses } from '@/hooks/use-classes';
 import { useUpdateAssignment } from '@/hooks/use-teacher-assignments';
 import type { Schemas } from '@/services/api/client';
 import { showErrorToast } from '@/services/toast';
@@ -12,12 +12,10 @@ export function ClassSelectRow({ assignment }: { assignment: Schemas['Assignment
   const { t } = useTranslation('teaching');
   const showActionSheet = useActionSheet();
   const updateAssignment = useUpdateAssignment(assignment.id);
-  const actions = (useClasses().data ?? [])
-    .filter(({ id, isClosed }) => !isClosed && id !== assignment.classId)
-    .map(({ id, name }) => ({
-      label: name,
-      onPress: () => updateAssignment.mutate({ classId: id }, { onError: showErrorToast }),
-    }));
+  const actions = (useOtherOpenClasses(assignment.classId).data ?? []).map(({ id, name }) => ({
+    label: name,
+    onPress: () => updateAssignment.mutate({ classId: id }, { onError: showErrorToast }),
+  }));
 
   return (
     <RowGroup>

@@ -9,7 +9,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { useClasses } from '@/hooks/use-classes';
+import { useOtherOpenClasses } from '@/hooks/use-classes';
 import { useCopyAssignment } from '@/hooks/use-teacher-assignments';
 import { showErrorToast, showToast } from '@/services/toast';
 import { toggleItem } from '@/utils/arrays';
@@ -20,7 +20,7 @@ import type { AssignmentSheetProps } from './due-date-sheet';
 
 export function CopyAssignmentSheet({ assignment, onClose }: AssignmentSheetProps) {
   const { t } = useTranslation(['teaching', 'common']);
-  const classesQuery = useClasses();
+  const classesQuery = useOtherOpenClasses(assignment.classId);
   const copyAssignment = useCopyAssignment(assignment.id);
   const [classIds, setClassIds] = useState<string[]>([]);
   const [publish, setPublish] = useState(assignment.status === 'published');
@@ -55,10 +55,7 @@ export function CopyAssignmentSheet({ assignment, onClose }: AssignmentSheetProp
       }
     >
       <QueryState query={classesQuery}>
-        {(classes) => {
-          const targets = classes.filter(
-            ({ id, isClosed }) => !isClosed && id !== assignment.classId,
-          );
+        {(targets) => {
           if (targets.length === 0) return <Notice pose="think" message={t('copy.noOtherClass')} />;
           return (
             <>

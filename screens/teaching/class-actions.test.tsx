@@ -136,6 +136,21 @@ describe('assignment menu', () => {
     expect(await screen.findByText('Sent to 24 students')).toBeOnTheScreen();
   });
 
+  it('offers the classes of every page as targets of a copy', async () => {
+    const pages: Record<string, object> = {
+      first: { items: [SAMPLE_CLASS], nextCursor: 'second' },
+      second: { items: [{ ...SAMPLE_CLASS, id: 'class-3a', name: '3A' }], nextCursor: 'third' },
+      third: { items: [{ ...SAMPLE_CLASS, id: 'class-4a', name: '4A' }] },
+    };
+    await openAssignment({
+      'GET /classes': ({ query }) => pages[query.get('cursor') ?? 'first'] ?? null,
+    });
+
+    await chooseMenuAction('Assignment options', 'Copy to other classes');
+
+    expect(await screen.findByRole('checkbox', { name: /4A/ })).toBeOnTheScreen();
+  });
+
   it('copies the assignment to the selected class', async () => {
     const { requests } = await openAssignment({
       'GET /classes': { items: [SAMPLE_CLASS, { ...SAMPLE_CLASS, id: 'class-3a', name: '3A' }] },
