@@ -3,12 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/client';
 import { buildAskWhyQuestion, type Mistake } from '@/utils/ask-why';
 import { FULL_SCORE, isObjectiveType } from '@/utils/objective-scoring';
 
+interface AskWhyButtonProps {
+  mistake: Mistake;
+  /** Centers the button beside the runner's Next. */
+  isStepAction?: boolean;
+}
+
 /** Opens a chat whose first question describes the mistake. */
-export function AskWhyButton({ mistake }: { mistake: Mistake }) {
+export function AskWhyButton({ mistake, isStepAction }: AskWhyButtonProps) {
   const { t } = useTranslation('assistant');
   const navigation = useNavigation();
   return (
@@ -18,7 +25,7 @@ export function AskWhyButton({ mistake }: { mistake: Mistake }) {
       icon="chatbubble-ellipses-outline"
       label={t('askWhy.action')}
       onPress={() => navigation.navigate('AskWhy', { question: buildAskWhyQuestion(t, mistake) })}
-      style={styles.button}
+      style={isStepAction ? styles.stepAction : styles.inline}
     />
   );
 }
@@ -37,5 +44,6 @@ export function AskWhyAboutAnswer({ exercise, response, score }: AskWhyAboutAnsw
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start' },
+  inline: { alignSelf: 'flex-start' },
+  stepAction: { paddingVertical: spacing.lg },
 });

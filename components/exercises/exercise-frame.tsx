@@ -7,10 +7,12 @@ import { ExercisePrompt } from './exercise-prompt';
 import { SkillBadge } from './skill-badge';
 import { useStep } from './step-context';
 
+import { AskWhyButton } from '@/components/assistant/ask-why-button';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { FULL_SCORE } from '@/utils/objective-scoring';
 
 interface ExerciseFrameProps {
   children?: ReactNode;
@@ -49,10 +51,21 @@ function StepActions({ canContinue, secondaryAction }: ExerciseFrameProps) {
   );
 }
 
+function CheckedActions() {
+  const { exercise, mode, score, response, nextLabel, advance } = useStep();
+  const canAskWhy = response !== undefined && score !== FULL_SCORE && mode !== 'preview';
+  return (
+    <ButtonRow>
+      {canAskWhy && <AskWhyButton mistake={{ exercise, response }} isStepAction />}
+      <Button label={nextLabel} variant="secondary" onPress={advance} />
+    </ButtonRow>
+  );
+}
+
 /** The layout of every exercise: skill, prompt, the view's content and the pinned action. */
 export function ExerciseFrame(props: ExerciseFrameProps) {
   const { t } = useTranslation('exercise');
-  const { exercise, mode, header, score, isCheckable, nextLabel, skip, advance } = useStep();
+  const { exercise, mode, header, score, isCheckable, skip } = useStep();
   const scrollRef = useRef<ScrollView>(null);
   const isChecked = score !== undefined;
   const isInline = header === undefined;
@@ -77,7 +90,7 @@ export function ExerciseFrame(props: ExerciseFrameProps) {
   const footer = isChecked ? (
     <>
       <CheckFeedback exercise={exercise} score={score} />
-      <Button label={nextLabel} variant="secondary" onPress={advance} />
+      <CheckedActions />
     </>
   ) : (
     (props.footer ?? <StepActions {...props} />)

@@ -12,8 +12,10 @@ const withheldChoice = { ...choice, answer: undefined, isKeyWithheld: true };
 
 async function renderRunner(props: Pick<ExerciseRunnerProps, 'mode' | 'exercises' | 'onAnswer'>) {
   const onFinish = jest.fn();
-  await renderWithProviders(<ExerciseRunner {...props} onFinish={onFinish} onExit={jest.fn()} />);
-  return { onFinish };
+  const { navigate } = await renderWithProviders(
+    <ExerciseRunner {...props} onFinish={onFinish} onExit={jest.fn()} />,
+  );
+  return { onFinish, navigate };
 }
 
 it('moves on without feedback in placement', async () => {
@@ -42,6 +44,26 @@ it('reports the local score of a checked answer', async () => {
   await waitFor(() =>
     expect(onAnswer).toHaveBeenCalledWith(truefalse, { response: { value: false } }, 100),
   );
+});
+
+it('asks the tutor about a wrong answer from its feedback', async () => {
+  const { navigate } = await renderRunner({ mode: 'homework', exercises: [choice] });
+  await chooseAndCheck('I want tea');
+  await pressButton('Ask why');
+
+  expect(navigate).toHaveBeenCalledWith(
+    expect.objectContaining({
+      name: 'AskWhy',
+      params: { question: expect.stringContaining('My answer: I want tea') },
+    }),
+  );
+});
+
+it('offers no "Ask why" after a correct answer', async () => {
+  await renderRunner({ mode: 'homework', exercises: [choice] });
+  await chooseAndCheck('I want coffee');
+
+  expect(screen.queryByRole('button', { name: 'Ask why' })).toBeNull();
 });
 
 it('stays on an answer that could not be saved', async () => {

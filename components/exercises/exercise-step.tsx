@@ -94,6 +94,7 @@ export function ExerciseStep(props: ExerciseStepProps) {
     header,
     isCheckable,
     score,
+    response: value?.response,
     nextLabel,
     isSaving,
     commit,

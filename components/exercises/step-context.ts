@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 
-import type { AnswerDraft, Exercise, RunnerMode } from './types';
+import type { AnswerDraft, AnswerResponse, Exercise, RunnerMode } from './types';
 
 export interface ExerciseActions {
   /** Makes `answer`, or else the view's current value, the answer to this exercise. */
@@ -20,6 +20,8 @@ export interface StepContextValue extends ExerciseActions {
   isCheckable: boolean;
   /** The score after Check. */
   score: number | undefined;
+  /** The answer so far. */
+  response: AnswerResponse | undefined;
   nextLabel: string;
   advance(): void;
 }
