@@ -1,9 +1,10 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { DisplayContext } from '@/hooks/use-display';
 import { configureApi, resolveApiUrl } from '@/services/api/client';
 import type { Device } from '@/services/device/types';
 import { applyLanguage } from '@/services/i18n';
@@ -23,13 +24,20 @@ function createDevice(): Device {
   const { createNativeDevice } = require('@/services/device/native-device');
   return createNativeDevice({ healthUrl: resolveApiUrl('/health') });
 }
+
+function createRoot(device: Device): ReactElement {
+  const app = createElement(App, { device });
+  if (Platform.OS !== 'web') return app;
+  const { browserDisplay, fontScaleStore } = require('./stand-ins/browser-display');
+  // Browser tests switch these on an open screen, which saves a page load per variant.
+  Object.assign(globalThis, { applyLanguage, setFontScale: fontScaleStore.set });
+  return createElement(DisplayContext, { value: browserDisplay }, app);
+}
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 configureApi({ baseUrl: process.env.EXPO_PUBLIC_API_URL ?? getDevelopmentApiUrl() });
 
 const device = process.env.EXPO_PUBLIC_FAKE_API ? attachFakeApi(createDevice()) : createDevice();
+const root = createRoot(device);
 
-// Browser tests switch the language of an open screen, which saves a page load per language.
-Object.assign(globalThis, { applyLanguage });
-
-registerRootComponent(() => createElement(App, { device }));
+registerRootComponent(() => root);

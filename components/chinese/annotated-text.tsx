@@ -6,6 +6,7 @@ import { DirectionView } from '@/components/ui/direction-view';
 import { Text } from '@/components/ui/text';
 import { fonts, typography, type ColorName, type TextVariant } from '@/constants/theme';
 import { useOpenWord } from '@/contexts/word-lookup-context';
+import { useDisplay } from '@/hooks/use-display';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useProgressiveCount } from '@/hooks/use-progressive-count';
 import { useTheme } from '@/hooks/use-theme';
@@ -90,6 +91,7 @@ const WordRows = memo(function WordRows({
   style,
 }: AnnotatedTextProps & { words: AnnotatedWord[]; size: number }) {
   const { t } = useTranslation('words');
+  const { Text: DisplayText } = useDisplay();
   const { colors } = useTheme();
   const { isPinyinShown } = usePreferences();
   const openWord = useOpenWord();
@@ -103,6 +105,7 @@ const WordRows = memo(function WordRows({
       ? typography[variant]
       : { fontFamily: fonts.medium, fontSize: Math.max(16, size * 0.8) };
     return {
+      Text: DisplayText,
       colors,
       size,
       showsPinyin,
@@ -121,7 +124,18 @@ const WordRows = memo(function WordRows({
         ? (word) => openWord({ text: word.text, pinyin: joinSyllables(word.pinyin ?? []) })
         : undefined,
     };
-  }, [colors, color, size, variant, showsPinyin, marks, onPressCharacter, canLookUp, openWord]);
+  }, [
+    DisplayText,
+    colors,
+    color,
+    size,
+    variant,
+    showsPinyin,
+    marks,
+    onPressCharacter,
+    canLookUp,
+    openWord,
+  ]);
 
   const lookupWords = useMemo(
     () => (canLookUp ? listDistinctWords(words) : []),

@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { Pressable, StyleSheet, View, type TextStyle } from 'react-native';
 
 import { MIN_TOUCH_SIZE, type ColorName, type Colors } from '@/constants/theme';
+import type { Display } from '@/hooks/use-display';
 import { containsHan, type IndexedWord } from '@/utils/annotated-layout';
 import { splitScriptRuns } from '@/utils/text';
 
@@ -13,6 +14,7 @@ export interface CharacterMark {
 
 /** What every word of one text shares. It is built once, since a passage has over a thousand words. */
 export interface WordAppearance {
+  Text: Display['Text'];
   colors: Colors;
   size: number;
   characterStyle: TextStyle;
@@ -82,7 +84,7 @@ function renderCell(
   pinyin: string | undefined,
   index: number,
   textStyle: TextStyle,
-  { colors, marks, showsPinyin, pinyinStyle }: WordAppearance,
+  { Text, colors, marks, showsPinyin, pinyinStyle }: WordAppearance,
 ) {
   const mark = marks?.[index];
   const colorStyle = mark?.color && { color: colors[mark.color] };

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Polygon } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-display';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTheme } from '@/hooks/use-theme';
 import type { Skill, SkillScores } from '@/utils/placement';
@@ -29,7 +30,7 @@ function formatPoints({ listen, speak = 0, read, write }: SkillScores, isRtl: bo
 export function RadarChart({ scores, previousScores }: RadarChartProps) {
   const { t } = useTranslation('placement');
   const { colors, isRtl } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const renderLabel = (skill: Skill) => (
     <AxisLabel skill={skill} score={scores[skill]} previousScore={previousScores?.[skill]} />
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { fonts, MIN_TOUCH_SIZE, OUTLINE_WIDTH, spacing } from '@/constants/theme';
+import { useDisplay } from '@/hooks/use-display';
 import { useTheme } from '@/hooks/use-theme';
 import { parseScore, stepScore } from '@/utils/review';
 
@@ -17,6 +18,7 @@ interface ScoreStepperProps {
 /** The buttons move in fives; any other score is typed. */
 export function ScoreStepper({ value, onChange }: ScoreStepperProps) {
   const { t } = useTranslation('submissions');
+  const display = useDisplay();
   const { colors, scheme } = useTheme();
   const score = parseScore(value);
   const isInvalid = score === undefined && value !== '';
@@ -32,7 +34,7 @@ export function ScoreStepper({ value, onChange }: ScoreStepperProps) {
         disabled={score === 0}
         onPress={() => changeScore(-1)}
       />
-      <TextInput
+      <display.TextInput
         aria-label={t('review.finalScore')}
         value={value}
         onChangeText={onChange}

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Polyline } from 'react-native-svg';
 
 import { Card } from '@/components/ui/card';
 import { DirectionView } from '@/components/ui/direction-view';
 import { Text } from '@/components/ui/text';
 import { DISABLED_OPACITY, getScoreTone, radius, spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-display';
 import { useTheme } from '@/hooks/use-theme';
 import type { Schemas } from '@/services/api/client';
 import { getLowestScore, getSeverity } from '@/utils/speech-problems';
@@ -98,7 +99,7 @@ interface PitchChartProps {
 export function PitchChart({ syllables, voiceLabel, onPressSyllable }: PitchChartProps) {
   const { t } = useTranslation('speaking');
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(4 * MIN_CELL_WIDTH);
   const maxColumnCount = Math.max(1, Math.floor(width / (MIN_CELL_WIDTH * fontScale)));
   const columnCount = Math.ceil(syllables.length / Math.ceil(syllables.length / maxColumnCount));

@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionSheetCustom } from 'react-native-actionsheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OUTLINE_WIDTH, radius, spacing, type ColorName } from '@/constants/theme';
 import { useOverlayState, type ActionSheetOptions } from '@/contexts/overlay-context';
+import { useFontScale } from '@/hooks/use-display';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
@@ -37,7 +38,7 @@ export function ActionSheet({
   useEffect(() => sheetRef.current?.show(), []);
 
   // The library adds up these heights and margins to size the sheet, so they must be numbers.
-  const height = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const height = ROW_HEIGHT * Math.max(1, useFontScale());
   const row = { height, marginTop: 0, backgroundColor: colors.background };
 
   return (

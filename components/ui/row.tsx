@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-display';
 
 import { Card } from './card';
 import { Icon } from './icon';
@@ -30,7 +31,7 @@ export function Row({
   children,
   ...pressableProps
 }: RowProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const content = (
     <>
       <View style={styles.line}>

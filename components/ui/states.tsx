@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-display';
 import { isConnectionError, translateError } from '@/services/api/errors';
 
 import { Button, type ButtonProps } from './button';
@@ -20,8 +21,7 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 export function EmptyState({ pose = 'idle', title, message, action, children }: EmptyStateProps) {
-  const { height, fontScale } = useWindowDimensions();
-  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
+  const isShort = useWindowDimensions().height / useFontScale() < SHORT_WINDOW_HEIGHT;
   return (
     <View style={[styles.state, isShort && styles.short]}>
       <Mascot pose={pose} size={isShort ? 96 : 136} />

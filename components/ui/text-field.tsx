@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import {
   Pressable,
   StyleSheet,
-  TextInput,
   View,
   type StyleProp,
+  type TextInput,
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
 
 import { fonts, MIN_TOUCH_SIZE, OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useDisplay } from '@/hooks/use-display';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useTheme } from '@/hooks/use-theme';
 import { countCodePoints, splitScriptRuns } from '@/utils/text';
@@ -57,6 +58,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
+  const display = useDisplay();
   const { colors, scheme, isRtl } = useTheme();
   const { formatNumber } = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
@@ -96,7 +98,7 @@ export function TextField({
             <Icon name={icon} size={20} color="textSecondary" />
           </View>
         )}
-        <TextInput
+        <display.TextInput
           aria-label={label}
           accessibilityHint={note}
           placeholderTextColor={colors.textSecondary}

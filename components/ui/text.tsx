@@ -1,10 +1,5 @@
 import { Children, type ReactNode, type Ref } from 'react';
-import {
-  Text as NativeText,
-  Platform,
-  StyleSheet,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Language } from '@/constants/languages';
 import {
@@ -14,27 +9,22 @@ import {
   type ColorName,
   type TextVariant,
 } from '@/constants/theme';
+import { useDisplay } from '@/hooks/use-display';
 import { useTheme } from '@/hooks/use-theme';
 import { splitDisplayRuns } from '@/services/script-runs';
 import { needsSystemFont } from '@/utils/text';
 
-type TextAlignment = 'start' | 'center' | 'end';
+/** A right-to-left layout mirrors `left` and `right`. */
+const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: TextAlignment;
+  align?: keyof typeof TEXT_ALIGNMENTS;
   ref?: Ref<NativeText>;
 }
 
 const MAX_FONT_SCALE = 2;
-
-/** Phones mirror `left` and `right` in a right-to-left layout; browsers do not. */
-function resolveTextAlign(align: TextAlignment, isRtl: boolean) {
-  if (align === 'center') return align;
-  const isMirrored = isRtl && Platform.OS === 'web';
-  return (align === 'start') === isMirrored ? 'right' : 'left';
-}
 
 function renderScriptRuns(child: ReactNode, language: Language): ReactNode {
   if (typeof child !== 'string') return child;
@@ -58,18 +48,19 @@ export function Text({
   children,
   ...textProps
 }: TextProps) {
+  const display = useDisplay();
   const { colors, language, isRtl } = useTheme();
   const runs = typeof children === 'string' ? splitDisplayRuns(children, language) : [];
   const isAllChinese = runs.length === 1 && runs[0]?.isChinese;
   const usesSystemFont = runs.some((run) => !run.isChinese && needsSystemFont(run.text));
   return (
-    <NativeText
+    <display.Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],
         usesSystemFont && systemFonts[typography[variant].fontFamily],
-        { color: colors[color], textAlign: resolveTextAlign(align, isRtl) },
+        { color: colors[color], textAlign: TEXT_ALIGNMENTS[align] },
         // Tracking breaks the joins between Arabic letters.
         isRtl && styles.untracked,
         style,
@@ -79,7 +70,7 @@ export function Text({
       {isAllChinese
         ? children
         : Children.map(children, (child) => renderScriptRuns(child, language))}
-    </NativeText>
+    </display.Text>
   );
 }
 
