@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useFontScale } from '@/hooks/use-display';
+import { useFontScale } from './use-display';
 
 const NARROW_WIDTH = 340;
 

@@ -8,12 +8,14 @@ import { Mascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 import type { Schemas } from '@/services/api/client';
 
 function WeekDay({ day, isToday }: { day: Schemas['StudyDay']; isToday: boolean }) {
   const { t } = useTranslation('account');
-  const { colors } = useTheme();
+  const { colors, language } = useTheme();
+  const isNarrow = useIsNarrow();
   const { formatWeekday, formatLongWeekday } = useFormatters();
   const date = parseISO(day.date);
   return (
@@ -39,12 +41,13 @@ function WeekDay({ day, isToday }: { day: Schemas['StudyDay']; isToday: boolean 
       </View>
       <Text
         variant={isToday ? 'badge' : 'caption'}
+        isLocalized
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.2}
         style={styles.dayName}
       >
-        {formatWeekday(date)}
+        {isNarrow ? date.toLocaleDateString(language, { weekday: 'narrow' }) : formatWeekday(date)}
       </Text>
     </View>
   );

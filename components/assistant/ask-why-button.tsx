@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { spacing } from '@/constants/theme';
+import { edgeHeights } from '@/constants/theme';
 import type { Schemas } from '@/services/api/client';
 import { buildAskWhyQuestion, type Mistake } from '@/utils/ask-why';
 import { FULL_SCORE, isObjectiveType } from '@/utils/objective-scoring';
@@ -45,5 +45,5 @@ export function AskWhyAboutAnswer({ exercise, response, score }: AskWhyAboutAnsw
 
 const styles = StyleSheet.create({
   inline: { alignSelf: 'flex-start' },
-  stepAction: { paddingVertical: spacing.lg },
+  stepAction: { minHeight: 54, marginBottom: edgeHeights.button },
 });

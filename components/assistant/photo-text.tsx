@@ -78,6 +78,7 @@ export function PhotoText({ draft, onChange, renderHeader, onRetake }: PhotoText
           <Skeleton height={140} />
         ) : (
           <EmptyState
+            isInline
             pose="think"
             title={t(recognized.isError ? 'photo.failed' : 'photo.noText')}
           />

@@ -24,7 +24,11 @@ export function TranslateView({ renderHeader }: { renderHeader: RenderHeader }) 
       text={text}
       onChangeText={setText}
       idleContent={
-        <EmptyState title={t('translate.emptyTitle')} message={t('translate.emptyMessage')} />
+        <EmptyState
+          isInline
+          title={t('translate.emptyTitle')}
+          message={t('translate.emptyMessage')}
+        />
       }
     />
   );

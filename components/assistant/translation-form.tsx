@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { MAX_ASSISTANT_TEXT_LENGTH } from '@/constants/assistant';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useIsOnline } from '@/hooks/use-sync';
 import { useTranslateText } from '@/hooks/use-translations';
 import { countCodePoints } from '@/utils/text';
@@ -27,6 +28,7 @@ interface TranslationFormProps extends PropsWithChildren {
 /** A screen with `children`, an editable text, its translation and the Translate button. */
 export function TranslationForm({ text, fromPhoto, children, ...props }: TranslationFormProps) {
   const { t } = useTranslation('assistant');
+  const isShort = useIsShort();
   const isOnline = useIsOnline();
   const translation = useTranslateText();
   const scrollView = useRef<ScrollView>(null);
@@ -63,7 +65,7 @@ export function TranslationForm({ text, fromPhoto, children, ...props }: Transla
         value={text}
         onChangeText={props.onChangeText}
         multiline
-        numberOfLines={5}
+        style={{ minHeight: isShort ? 72 : 136, maxHeight: 240 }}
         maxCharacters={MAX_ASSISTANT_TEXT_LENGTH}
         error={isTooLong ? t('translate.tooLong') : undefined}
       />

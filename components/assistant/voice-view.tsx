@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { RecordControl } from '@/components/audio/record-control';
 import { TypingBubble } from '@/components/chat/typing-bubble';
 import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useThreadMessages } from '@/hooks/use-chat-threads';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useIsOnline } from '@/hooks/use-sync';
 import { useVoiceTurn } from '@/hooks/use-voice-turn';
 import { ApiError } from '@/services/api/errors';
@@ -28,6 +30,7 @@ interface VoiceViewProps {
 
 export function VoiceView({ threadId, renderHeader, onClose }: VoiceViewProps) {
   const { t } = useTranslation('assistant');
+  const isNarrow = useIsNarrow();
   const isOnline = useIsOnline();
   const thread = useThreadMessages(threadId);
   const turn = useVoiceTurn(threadId);
@@ -58,10 +61,14 @@ export function VoiceView({ threadId, renderHeader, onClose }: VoiceViewProps) {
     turn.isPending && <TextBubble sender="user" text={t('voice.listening')} />
   );
 
+  const EndButton = isNarrow ? IconButton : Chip;
+
   return (
     <Screen
       scroll={false}
-      header={renderHeader(<Chip icon="flag" label={t('voice.end')} onPress={endConversation} />)}
+      header={renderHeader(
+        <EndButton icon="flag" label={t('voice.end')} onPress={endConversation} />,
+      )}
       footer={
         <>
           <RequestStatus

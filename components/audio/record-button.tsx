@@ -5,8 +5,8 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { DISABLED_OPACITY, edgeHeights, OUTLINE_WIDTH, radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const BUTTON_SIZE = 84;
 const HALO_WIDTH = 9;
+const ICON_RATIO = 0.43;
 const CANCEL_DISTANCE = 80;
 /** A shorter press is a tap. */
 const MIN_HOLD_MS = 350;
@@ -14,6 +14,8 @@ const MIN_HOLD_MS = 350;
 interface RecordButtonProps {
   label: string;
   icon: IconName;
+  /** The diameter without the halo. */
+  size: number;
   isRecording: boolean;
   /** The input level from 0 to 1, which widens the halo. */
   level: number;
@@ -29,13 +31,20 @@ interface HoldButtonProps extends RecordButtonProps {
   onHoldEnd(outcome: HoldOutcome): void;
 }
 
-function RecordFace({ icon, isRecording, level, isDown }: RecordButtonProps & { isDown: boolean }) {
+function RecordFace({
+  icon,
+  size,
+  isRecording,
+  level,
+  isDown,
+}: RecordButtonProps & { isDown: boolean }) {
   const { colors } = useTheme();
+  const circle = [styles.circle, { width: size, height: size }];
   return (
     <>
       <View
         style={[
-          styles.circle,
+          circle,
           isRecording
             ? {
                 backgroundColor: colors.dangerBackground,
@@ -46,7 +55,7 @@ function RecordFace({ icon, isRecording, level, isDown }: RecordButtonProps & { 
       />
       <View
         style={[
-          styles.circle,
+          circle,
           styles.face,
           isRecording
             ? { backgroundColor: colors.record, borderColor: colors.ink }
@@ -54,10 +63,15 @@ function RecordFace({ icon, isRecording, level, isDown }: RecordButtonProps & { 
           !isDown && styles.raised,
         ]}
       >
-        <Icon name={icon} size={36} color="ink" />
+        <Icon name={icon} size={Math.round(size * ICON_RATIO)} color="ink" />
       </View>
     </>
   );
+}
+
+function getTargetStyle({ size, disabled }: RecordButtonProps) {
+  const diameter = size + 2 * HALO_WIDTH;
+  return [styles.target, { width: diameter, height: diameter }, disabled && styles.dimmed];
 }
 
 export function TapRecordButton(props: RecordButtonProps) {
@@ -68,7 +82,7 @@ export function TapRecordButton(props: RecordButtonProps) {
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.target, disabled && styles.dimmed]}
+      style={getTargetStyle(props)}
     >
       {({ pressed }) => <RecordFace {...props} isDown={pressed || isRecording} />}
     </Pressable>
@@ -111,7 +125,7 @@ export function HoldRecordButton(props: HoldButtonProps) {
       onResponderRelease={handleRelease}
       // The system took the touch, so the recording goes on until the next tap.
       onResponderTerminate={() => onHoldEnd('tapped')}
-      style={[styles.target, disabled && styles.dimmed]}
+      style={getTargetStyle(props)}
     >
       <RecordFace {...props} isDown={isRecording} />
     </View>
@@ -120,19 +134,12 @@ export function HoldRecordButton(props: HoldButtonProps) {
 
 const styles = StyleSheet.create({
   target: {
-    width: BUTTON_SIZE + 2 * HALO_WIDTH,
-    height: BUTTON_SIZE + 2 * HALO_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     userSelect: 'none',
   },
-  circle: {
-    position: 'absolute',
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
-    borderRadius: radius.pill,
-  },
+  circle: { position: 'absolute', borderRadius: radius.pill },
   face: { alignItems: 'center', justifyContent: 'center', borderWidth: OUTLINE_WIDTH },
   raised: { transform: [{ translateY: -edgeHeights.button }] },
   dimmed: { opacity: DISABLED_OPACITY },

@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { MAX_RECORDING_MS } from '@/constants/recording';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useRecorder } from '@/hooks/use-recorder';
 import type { Recording } from '@/services/device/types';
 
@@ -39,6 +40,7 @@ export function RecordControl(props: RecordControlProps) {
   const { t } = useTranslation('audio');
   const recorder = useRecorder({ onRecorded, maxDurationMs });
   const [holdState, setHoldState] = useState<HoldState>('none');
+  const isShort = useIsShort();
   const { state } = recorder;
   const isRecording = state.status === 'recording';
 
@@ -93,13 +95,14 @@ export function RecordControl(props: RecordControlProps) {
     icon: isHandsFree ? 'stop' : activeIcon,
     level: isRecording ? (state.levels.at(-1) ?? 0) : 0,
     disabled: disabled && !isRecording,
+    size: isShort ? 64 : 84,
     isRecording,
     onPress: () => void (isRecording ? recorder.stop() : recorder.start()),
   } as const;
 
   return (
     <View style={styles.control}>
-      <View style={styles.status}>
+      <View style={[styles.status, !isShort && styles.reserved]}>
         {isRecording && <RecordingMeter durationMs={state.durationMs} levels={state.levels} />}
         {!!error && (
           <Text role="alert" variant="bodyStrong" color="danger" align="center">
@@ -139,7 +142,8 @@ export function RecordControl(props: RecordControlProps) {
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', gap: spacing.xs },
-  status: { minHeight: METER_HEIGHT, justifyContent: 'flex-end' },
+  status: { justifyContent: 'flex-end' },
+  reserved: { minHeight: METER_HEIGHT },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   side: { width: MIN_TOUCH_SIZE },
   interruption: { gap: spacing.sm },

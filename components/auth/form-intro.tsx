@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Mascot, type MascotPose } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsShort } from '@/hooks/use-is-short';
 
 interface FormIntroProps {
   pose: MascotPose;
@@ -11,9 +12,10 @@ interface FormIntroProps {
 }
 
 export function FormIntro({ pose, title, message }: FormIntroProps) {
+  const isShort = useIsShort();
   return (
     <View style={styles.intro}>
-      <Mascot pose={pose} size={104} />
+      <Mascot pose={pose} size={isShort ? 72 : 104} />
       <Text variant="prompt" align="center">
         {title}
       </Text>

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { OUTLINE_WIDTH, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 
 const CORNER_RADIUS = 18;
@@ -15,12 +16,13 @@ interface ChatBubbleProps extends PropsWithChildren {
 export function ChatBubble({ sender, style, children }: ChatBubbleProps) {
   const { colors } = useTheme();
   const backgroundColor = sender === 'user' ? colors.infoBackground : colors.surface;
+  const maxWidth = useIsNarrow() ? '96%' : '88%';
   return (
     <View
       style={[
         styles.bubble,
         styles[sender],
-        { backgroundColor, borderColor: colors.outline },
+        { maxWidth, backgroundColor, borderColor: colors.outline },
         style,
       ]}
     >
@@ -31,7 +33,6 @@ export function ChatBubble({ sender, style, children }: ChatBubbleProps) {
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: '88%',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,9 +11,18 @@ import { useIsOnline } from '@/hooks/use-sync';
 
 import { SpokenTurnRecorder } from './spoken-turn-recorder';
 
-export function DialogueComposer({ dialogue }: { dialogue: Dialogue }) {
+interface DialogueComposerProps {
+  dialogue: Dialogue;
+  isSpeaking: boolean;
+  onChangeSpeaking: (isSpeaking: boolean) => void;
+}
+
+export function DialogueComposer({
+  dialogue,
+  isSpeaking,
+  onChangeSpeaking,
+}: DialogueComposerProps) {
   const { t } = useTranslation(['marking', 'speaking']);
-  const [isSpeaking, setIsSpeaking] = useState(false);
   const isOnline = useIsOnline();
   const { studentTurnCount, isAwaitingReply, hint } = dialogue;
   const canTakeTurn = isOnline && !isAwaitingReply;
@@ -47,7 +55,7 @@ export function DialogueComposer({ dialogue }: { dialogue: Dialogue }) {
         <SpokenTurnRecorder
           disabled={!canTakeTurn}
           onTurn={dialogue.sendTurn}
-          onSwitchToTyping={() => setIsSpeaking(false)}
+          onSwitchToTyping={() => onChangeSpeaking(false)}
         />
       ) : (
         <ChatComposer
@@ -65,7 +73,7 @@ export function DialogueComposer({ dialogue }: { dialogue: Dialogue }) {
                 label={t('speaking:speakTurn')}
                 variant="primary"
                 size={CONTROL_SIZE}
-                onPress={() => setIsSpeaking(true)}
+                onPress={() => onChangeSpeaking(true)}
               />
             )
           }

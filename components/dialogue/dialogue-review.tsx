@@ -45,5 +45,5 @@ export function DialogueReview({ exercise, answer }: AnswerReviewProps) {
 
 const styles = StyleSheet.create({
   review: { gap: spacing.md },
-  corrected: { width: '88%' },
+  corrected: { width: '100%' },
 });

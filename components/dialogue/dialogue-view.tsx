@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,14 +43,23 @@ export function DialogueView({ exercise, mode, value, onChange, submissionId }: 
     onTurnsChange: (turns) => onChange({ response: { turns } }),
     draftKey: submissionId && `dialogue/${exercise.id}`,
   });
+  const [isSpeaking, setIsSpeaking] = useState(false);
   const { turns, isEnded, studentTurnCount, hint } = dialogue;
   const hasAiOutput = studentTurnCount > 0 || hint.isSuccess;
 
   return (
     <ExerciseFrame
-      followsContent={hasAiOutput}
+      followsContent={hasAiOutput || isSpeaking}
       footer={
-        isEnded ? <EndedActions dialogue={dialogue} /> : <DialogueComposer dialogue={dialogue} />
+        isEnded ? (
+          <EndedActions dialogue={dialogue} />
+        ) : (
+          <DialogueComposer
+            dialogue={dialogue}
+            isSpeaking={isSpeaking}
+            onChangeSpeaking={setIsSpeaking}
+          />
+        )
       }
     >
       <ScenarioCard scenario={scenario} setup={setup} />

@@ -23,7 +23,7 @@ interface ExerciseFrameProps {
   /** Replaces the main button. Use `useStep` inside it. */
   footer?: ReactNode;
   hidesPrompt?: boolean;
-  /** Scrolls to the end whenever the content grows. */
+  /** Scrolls to the end whenever the content or the footer grows. */
   followsContent?: boolean;
 }
 
@@ -111,7 +111,8 @@ export function ExerciseFrame(props: ExerciseFrameProps) {
       footer={footer}
       footerTone={footerTone}
       scrollRef={scrollRef}
-      onContentSizeChange={() => props.followsContent && scrollRef.current?.scrollToEnd()}
+      // The feedback can cover the marked answers, which come last.
+      onResize={() => (props.followsContent || isChecked) && scrollRef.current?.scrollToEnd()}
     >
       {content}
     </Screen>

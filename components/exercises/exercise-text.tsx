@@ -1,6 +1,7 @@
 import type { Exercise } from './types';
 
 import { AnnotatedText, type AnnotatedTextProps } from '@/components/chinese/annotated-text';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { containsHan } from '@/utils/annotated-layout';
 import { countCodePoints } from '@/utils/text';
 
@@ -13,6 +14,13 @@ const SIZES = {
   longTile: { size: 19, variant: 'rowTitle', align: 'center' },
   body: { size: 20, variant: 'bodyStrong' },
 } as const satisfies Record<string, Partial<AnnotatedTextProps>>;
+
+/** Sizes that keep a short sentence, or four word chips, on one narrow line. */
+const NARROW_SIZES: Partial<Record<keyof typeof SIZES, number>> = {
+  prompt: 21,
+  sentence: 24,
+  tile: 22,
+};
 
 /** Half of a phone's width holds four large Chinese characters on one line. */
 const MAX_LARGE_TILE_LENGTH = 4;
@@ -37,9 +45,12 @@ export function ExerciseText({
   ...props
 }: ExerciseTextProps) {
   const { annotations, hidePinyin, disableLookup } = exercise;
+  const sizeName = size === 'tile' && hasLongTiles(exercise) ? 'longTile' : size;
+  const narrowSize = useIsNarrow() ? NARROW_SIZES[sizeName] : undefined;
   return (
     <AnnotatedText
-      {...SIZES[size === 'tile' && hasLongTiles(exercise) ? 'longTile' : size]}
+      {...SIZES[sizeName]}
+      size={narrowSize ?? SIZES[sizeName].size}
       {...props}
       words={Object.hasOwn(annotations, props.text) ? annotations[props.text] : undefined}
       showPinyin={hidePinyin ? false : undefined}

@@ -12,6 +12,7 @@ import { WordChip } from './word-chip';
 import { DirectionView } from '@/components/ui/direction-view';
 import { Text } from '@/components/ui/text';
 import { OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useTheme } from '@/hooks/use-theme';
 import { isAcceptedOrder, shuffleChips } from '@/utils/objective-scoring';
 import { findInsertionIndex, findTileIndexes, type Point, type Rect } from '@/utils/tile-selection';
@@ -25,6 +26,7 @@ function measureView(view: View | null | undefined): Promise<Rect> {
 export function OrderView({ exercise, value, onChange, isChecked }: ExerciseViewProps) {
   const { t } = useTranslation('exercise');
   const { colors } = useTheme();
+  const isShort = useIsShort();
   const chips = useMemo(() => shuffleChips(exercise), [exercise]);
   const [sentence, setSentence] = useState(() =>
     findTileIndexes(chips, value?.response.words ?? []).filter((index) => index !== undefined),
@@ -102,6 +104,7 @@ export function OrderView({ exercise, value, onChange, isChecked }: ExerciseView
         aria-label={t('order.sentence')}
         style={[
           styles.sentence,
+          { minHeight: isShort ? 96 : 168 },
           isDraggingFromSentence && styles.raised,
           { borderColor: draggedIndex === undefined ? colors.gridLine : colors.primary },
         ]}
@@ -134,14 +137,13 @@ export function OrderView({ exercise, value, onChange, isChecked }: ExerciseView
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   sentence: {
-    minHeight: 168,
     padding: spacing.sm,
     borderWidth: OUTLINE_WIDTH,
     borderStyle: 'dashed',
     borderRadius: radius.control,
   },
   raised: { zIndex: 1 },
-  hint: { paddingTop: 60, paddingHorizontal: spacing.lg },
+  hint: { marginVertical: 'auto', paddingHorizontal: spacing.lg },
   bank: { justifyContent: 'center', paddingTop: spacing.sm },
   slot: {
     minWidth: 52,

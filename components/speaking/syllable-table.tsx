@@ -126,7 +126,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   bodyRow: { minHeight: 35, borderTopWidth: 1 },
   syllable: {
-    flex: 1.6,
+    width: 74,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -50,6 +50,7 @@ export function Badge({
       {illustration && <Illustration name={illustration} size={isLarge ? 20 : 15} />}
       <Text
         variant="badge"
+        isLocalized
         color={text}
         style={[styles.label, isLarge && styles.largeLabel, isUppercase && styles.uppercase]}
       >

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, toneColorNames, type Tone } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
@@ -21,6 +22,7 @@ interface NoticeProps {
 /** A tinted panel with an icon or the mascot, a short message and an optional action. */
 export function Notice({ tone = 'neutral', icon, pose, title, message, action }: NoticeProps) {
   useAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
+  const isNarrow = useIsNarrow();
   const color = tone === 'neutral' ? 'text' : toneColorNames[tone].text;
   return (
     <Card
@@ -28,7 +30,7 @@ export function Notice({ tone = 'neutral', icon, pose, title, message, action }:
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, pose && styles.centered]}
     >
-      {pose && <Mascot pose={pose} size={56} />}
+      {pose && <Mascot pose={pose} size={isNarrow ? 44 : 56} />}
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.content}>
         {!!title && (

@@ -51,20 +51,20 @@ export function GroupRow({
   const content = (
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
-      <View style={styles.wrappingLine}>
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" color={color}>
+      <View style={styles.texts}>
+        <View style={styles.wrappingLine}>
+          <Text variant="bodyStrong" color={color} style={styles.title}>
             {title}
           </Text>
-          {!!subtitle && (
-            <Text variant="caption" color="textSecondary">
-              {subtitle}
+          {!!value && (
+            <Text color="textSecondary" style={styles.value}>
+              {value}
             </Text>
           )}
         </View>
-        {!!value && (
-          <Text color="textSecondary" style={styles.value}>
-            {value}
+        {!!subtitle && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
           </Text>
         )}
       </View>
@@ -99,13 +99,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   // A value that does not fit beside the title moves below it.
-  wrappingLine: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 10,
-  },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  wrappingLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  texts: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
 });

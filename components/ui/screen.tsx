@@ -32,7 +32,8 @@ export interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
   scroll?: boolean;
   scrollEnabled?: boolean;
   scrollRef?: Ref<ScrollView>;
-  onContentSizeChange?: (width: number, height: number) => void;
+  /** Called when the content, or the space that it scrolls in, changes size. */
+  onResize?: () => void;
   onRefresh?: () => unknown;
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -45,7 +46,7 @@ export function Screen({
   scroll = true,
   scrollEnabled,
   scrollRef,
-  onContentSizeChange,
+  onResize,
   onRefresh,
   contentStyle,
   children,
@@ -110,7 +111,8 @@ export function Screen({
         keyboardShouldPersistTaps="handled"
         scrollEnabled={scrollEnabled}
         refreshControl={refreshControl}
-        onContentSizeChange={onContentSizeChange}
+        onContentSizeChange={onResize}
+        onLayout={onResize}
         tabIndex={0}
         style={styles.fill}
         contentContainerStyle={styles.grow}

@@ -1,27 +1,35 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { useFontScale } from '@/hooks/use-display';
+import { useIsShort } from '@/hooks/use-is-short';
 import { isConnectionError, translateError } from '@/services/api/errors';
 
 import { Button, type ButtonProps } from './button';
 import { Mascot, type MascotPose } from './mascot';
+import { Notice } from './notice';
 import { Text } from './text';
-
-/** Below this window height a smaller mascot keeps the action on screen. */
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps extends PropsWithChildren {
   pose?: MascotPose;
   title: string;
   message?: string;
   action?: ButtonProps;
+  /** The state follows other content, so a short screen has room only for a Notice. */
+  isInline?: boolean;
 }
 
-export function EmptyState({ pose = 'idle', title, message, action, children }: EmptyStateProps) {
-  const isShort = useWindowDimensions().height / useFontScale() < SHORT_WINDOW_HEIGHT;
+export function EmptyState({
+  pose = 'idle',
+  title,
+  message,
+  action,
+  isInline,
+  children,
+}: EmptyStateProps) {
+  const isShort = useIsShort();
+  if (isShort && isInline) return <Notice {...{ pose, title, message, action }} />;
   return (
     <View style={[styles.state, isShort && styles.short]}>
       <Mascot pose={pose} size={isShort ? 96 : 136} />

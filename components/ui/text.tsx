@@ -1,7 +1,6 @@
 import { Children, type ReactNode, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import type { Language } from '@/constants/languages';
 import {
   fonts,
   systemFonts,
@@ -12,7 +11,7 @@ import {
 import { useDisplay } from '@/hooks/use-display';
 import { useTheme } from '@/hooks/use-theme';
 import { splitDisplayRuns } from '@/services/script-runs';
-import { needsSystemFont } from '@/utils/text';
+import { needsSystemFont, type ScriptRun } from '@/utils/text';
 
 /** A right-to-left layout mirrors `left` and `right`. */
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
@@ -21,14 +20,15 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: keyof typeof TEXT_ALIGNMENTS;
+  /** The text has no Chinese study material, so Han characters are the interface language's. */
+  isLocalized?: boolean;
   ref?: Ref<NativeText>;
 }
 
 const MAX_FONT_SCALE = 2;
 
-function renderScriptRuns(child: ReactNode, language: Language): ReactNode {
-  if (typeof child !== 'string') return child;
-  return splitDisplayRuns(child, language).map(({ text, isChinese }, index) =>
+function renderScriptRuns(runs: ScriptRun[]): ReactNode {
+  return runs.map(({ text, isChinese }, index) =>
     isChinese ? (
       <NativeText key={index} style={styles.chinese}>
         {text}
@@ -44,13 +44,18 @@ export function Text({
   variant = 'body',
   color = 'text',
   align = 'start',
+  isLocalized,
   style,
   children,
   ...textProps
 }: TextProps) {
   const display = useDisplay();
   const { colors, language, isRtl } = useTheme();
-  const runs = typeof children === 'string' ? splitDisplayRuns(children, language) : [];
+  const splitRuns = (text: string): ScriptRun[] =>
+    isLocalized && language === 'ja'
+      ? [{ text, isChinese: false }]
+      : splitDisplayRuns(text, language);
+  const runs = typeof children === 'string' ? splitRuns(children) : [];
   const isAllChinese = runs.length === 1 && runs[0]?.isChinese;
   const usesSystemFont = runs.some((run) => !run.isChinese && needsSystemFont(run.text));
   return (
@@ -69,7 +74,9 @@ export function Text({
     >
       {isAllChinese
         ? children
-        : Children.map(children, (child) => renderScriptRuns(child, language))}
+        : Children.map(children, (child) =>
+            typeof child === 'string' ? renderScriptRuns(splitRuns(child)) : child,
+          )}
     </display.Text>
   );
 }
