@@ -87,6 +87,8 @@ export const durations = { fast: 140, normal: 240, slow: 420 } as const;
 export const OUTLINE_WIDTH = 2;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 620;
+/** Text follows the system's size up to this factor. */
+export const MAX_FONT_SCALE = 2;
 export const DISABLED_OPACITY = 0.45;
 
 /** PostScript names, by which iOS finds the files of embedded-fonts.json. */

@@ -7,14 +7,16 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useProfile } from '@/contexts/session-context';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 
 export function ProfileHeader() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { displayName, email } = useProfile();
+  const hasAvatar = !useIsVeryNarrow();
   return (
     <View style={styles.header}>
-      <Avatar name={displayName} size={60} />
+      {hasAvatar && <Avatar name={displayName} size={60} />}
       <View style={styles.texts}>
         <Text variant="prompt" numberOfLines={2}>
           {displayName}

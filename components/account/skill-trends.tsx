@@ -7,10 +7,12 @@ import { Icon } from '@/components/ui/icon';
 import { Sparkline } from '@/components/ui/sparkline';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import type { Schemas } from '@/services/api/client';
 
 function TrendCard({ trend: { skill, scores } }: { trend: Schemas['SkillTrend'] }) {
   const { t } = useTranslation(['account', 'common']);
+  const flexBasis = useIsVeryNarrow() ? '100%' : '40%';
   const skillName = t(`common:skills.${skill}`);
   const latestScore = scores.at(-1);
   const change = (latestScore ?? 0) - (scores.at(-2) ?? latestScore ?? 0);
@@ -23,7 +25,7 @@ function TrendCard({ trend: { skill, scores } }: { trend: Schemas['SkillTrend'] 
       accessible
       role="img"
       aria-label={`${skillName}. ${description}`}
-      style={styles.card}
+      style={[styles.card, { flexBasis }]}
     >
       <View style={styles.line}>
         <Icon name={SKILL_ICONS[skill]} size={16} color="link" />
@@ -69,7 +71,7 @@ export function SkillTrends({ trends }: { trends: Schemas['SkillTrend'][] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  card: { flexGrow: 1, flexBasis: '40%', gap: 0, padding: 10 },
+  card: { flexGrow: 1, gap: 0, padding: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   scoreLine: { minHeight: 30 },
   fill: { flex: 1 },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Illustration } from '@/components/ui/illustration';
-import { Mascot } from '@/components/ui/mascot';
+import { SideMascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -72,7 +72,7 @@ export function StreakCard({ progress }: { progress: Schemas['StudyProgress'] })
           </Text>
           <Text variant="captionStrong">{getHint()}</Text>
         </View>
-        <Mascot pose={isTodayActive ? 'cheer' : 'idle'} size={72} />
+        <SideMascot pose={isTodayActive ? 'cheer' : 'idle'} size={72} />
       </View>
       <View style={styles.week}>
         {week.map((day, index) => (

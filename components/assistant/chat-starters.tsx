@@ -10,7 +10,7 @@ import { spacing } from '@/constants/theme';
 const STARTERS = [
   { key: 'two', illustration: 'balance-scale' },
   { key: 'particle', illustration: 'puzzle-piece' },
-  { key: 'tone', illustration: 'speaking-head' },
+  { key: 'tone', illustration: 'studio-microphone' },
   { key: 'order', illustration: 'steaming-bowl' },
 ] as const;
 

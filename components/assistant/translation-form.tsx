@@ -1,6 +1,7 @@
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -32,6 +33,7 @@ export function TranslationForm({ text, fromPhoto, children, ...props }: Transla
   const isOnline = useIsOnline();
   const translation = useTranslateText();
   const scrollView = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const length = countCodePoints(text.trim());
   const isTooLong = length > MAX_ASSISTANT_TEXT_LENGTH;
   // A translation of an earlier text would pass for that of the one in the field.
@@ -70,7 +72,11 @@ export function TranslationForm({ text, fromPhoto, children, ...props }: Transla
         error={isTooLong ? t('translate.tooLong') : undefined}
       />
       {result ? (
-        <View onLayout={(event) => scrollView.current?.scrollTo({ y: event.nativeEvent.layout.y })}>
+        <View
+          onLayout={(event) =>
+            scrollView.current?.scrollTo({ y: event.nativeEvent.layout.y, animated })
+          }
+        >
           <TranslationCard translation={result} />
         </View>
       ) : (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -8,8 +7,8 @@ import { Notice } from '@/components/ui/notice';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
+import { SummaryLine } from '@/components/ui/summary-line';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/client';
 import { selectAdvice } from '@/utils/speech-advice';
 import { computeMeanScore, listSoundProblems } from '@/utils/voice-summary';
@@ -30,21 +29,20 @@ export function VoiceSummary({ header, results, onDone }: VoiceSummaryProps) {
   const problems = listSoundProblems(results).slice(0, MAX_PROBLEMS);
   return (
     <Screen header={header} footer={<Button label={t('common:actions.done')} onPress={onDone} />}>
-      <Card tone="panel" style={styles.score}>
-        <ScoreRing score={computeMeanScore(results)} size={72} />
-        <View style={styles.texts}>
+      <Card tone="panel">
+        <SummaryLine figure={<ScoreRing score={computeMeanScore(results)} size={72} />}>
           <Text role="heading" variant="rowTitle">
             {t('voice.summaryTitle')}
           </Text>
           <Text color="textSecondary">{t('voice.turnCount', { count: results.length })}</Text>
-        </View>
+        </SummaryLine>
       </Card>
       <SectionLabel label={t('voice.soundsLabel')} />
       {problems.length === 0 && (
         <Notice tone="success" pose="cheer" message={t('voice.noProblems')} />
       )}
       {problems.map((problem) => (
-        <Card key={problem.syllable.hanzi + problem.syllable.pinyin} style={styles.problem}>
+        <Card key={problem.syllable.hanzi + problem.syllable.pinyin}>
           <Text variant="prompt">{`${problem.syllable.hanzi} ${problem.syllable.pinyin}`}</Text>
           <Text>{t(`speaking:advice.${selectAdvice(problem)}`)}</Text>
           <ProblemButton problem={problem} />
@@ -53,9 +51,3 @@ export function VoiceSummary({ header, results, onDone }: VoiceSummaryProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  score: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1 },
-  problem: { gap: spacing.sm },
-});

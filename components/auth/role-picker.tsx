@@ -6,6 +6,7 @@ import { Illustration } from '@/components/ui/illustration';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import type { Schemas } from '@/services/api/client';
 
 const ROLES = [
@@ -20,8 +21,13 @@ interface RolePickerProps {
 
 export function RolePicker({ value, onChange }: RolePickerProps) {
   const { t } = useTranslation('auth');
+  const isStacked = useIsVeryNarrow();
   return (
-    <View role="radiogroup" aria-label={t('roleQuestion')} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={t('roleQuestion')}
+      style={[styles.group, !isStacked && styles.row]}
+    >
       {ROLES.map(({ role, illustration }) => (
         <RaisedPressable
           key={role}
@@ -29,7 +35,7 @@ export function RolePicker({ value, onChange }: RolePickerProps) {
           aria-checked={role === value}
           tone={role === value ? 'selected' : 'surface'}
           onPress={() => onChange(role)}
-          style={styles.option}
+          style={!isStacked && styles.option}
           faceStyle={styles.face}
         >
           <View style={styles.top}>
@@ -49,7 +55,8 @@ export function RolePicker({ value, onChange }: RolePickerProps) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: spacing.md },
+  group: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   option: { flex: 1 },
   face: { padding: spacing.md },
   top: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.sm },

@@ -7,9 +7,8 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { SectionLabel } from '@/components/ui/section-label';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Skeleton } from '@/components/ui/skeleton';
-import { EmptyState } from '@/components/ui/states';
 import { TextField } from '@/components/ui/text-field';
+import { WaitingState } from '@/components/ui/waiting-state';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-sync';
 import { useCreateAiDraft } from '@/hooks/use-teacher-assignments';
@@ -70,9 +69,7 @@ export function AiStart({ classId, switcher, onCreated }: StartingPointProps) {
   if (createDraft.isPending) {
     return (
       <Screen title={t('teaching:newAssignment')}>
-        <EmptyState pose="think" title={t('ai.working')} message={t('ai.workingMessage')}>
-          <Skeleton width={160} height={10} />
-        </EmptyState>
+        <WaitingState title={t('ai.working')} message={t('ai.workingMessage')} />
       </Screen>
     );
   }

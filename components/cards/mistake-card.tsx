@@ -56,8 +56,8 @@ function SyllableMistake({ card: { exercise } }: MistakeProps) {
   const text = exercise.referenceText ?? '';
   const words = exercise.annotations[text];
   return (
-    <View style={styles.line}>
-      <AnnotatedText text={text} words={words} size={34} showPinyin style={styles.fill} />
+    <View style={[styles.line, styles.wrapping]}>
+      <AnnotatedText text={text} words={words} size={34} showPinyin style={styles.growing} />
       <ListenButton text={text} />
       <Button
         variant="secondary"
@@ -110,5 +110,7 @@ export function MistakeCard({ card }: MistakeProps) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   heading: { marginVertical: -spacing.sm, marginEnd: -spacing.sm },
+  wrapping: { flexWrap: 'wrap' },
+  growing: { flexGrow: 1 },
   fill: { flex: 1 },
 });

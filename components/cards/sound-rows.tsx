@@ -34,11 +34,12 @@ function PractiseButton({ sounds }: { sounds: Schemas['PracticeSound'][] }) {
 export function ConfusionRow({ confusion }: { confusion: Schemas['SoundConfusion'] }) {
   const { t } = useTranslation('cards');
   const getSoundLabel = useSoundLabel();
+  const getTitleLabel = useSoundLabel({ startsSentence: true });
   const { expected, heard, syllableCount } = confusion;
   return (
     <Row
       title={t('profile.confusion', {
-        expected: getSoundLabel(expected),
+        expected: getTitleLabel(expected),
         heard: getSoundLabel(heard),
       })}
       subtitle={t('profile.syllableCount', { count: syllableCount })}
@@ -49,12 +50,12 @@ export function ConfusionRow({ confusion }: { confusion: Schemas['SoundConfusion
 
 export function SoundRow({ item }: { item: Schemas['SoundAccuracy'] }) {
   const { t } = useTranslation('cards');
-  const getSoundLabel = useSoundLabel();
+  const getTitleLabel = useSoundLabel({ startsSentence: true });
   const weeks = item.weeklyAccuracy;
   return (
     <Row
       leading={<ScoreRing score={item.accuracy} size={44} />}
-      title={getSoundLabel(item.sound)}
+      title={getTitleLabel(item.sound)}
       subtitle={t('profile.syllableCount', { count: item.syllableCount })}
       trailing={<PractiseButton sounds={[item.sound]} />}
     >

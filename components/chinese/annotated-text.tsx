@@ -6,7 +6,7 @@ import { DirectionView } from '@/components/ui/direction-view';
 import { Text } from '@/components/ui/text';
 import { fonts, typography, type ColorName, type TextVariant } from '@/constants/theme';
 import { useOpenWord } from '@/contexts/word-lookup-context';
-import { useDisplay } from '@/hooks/use-display';
+import { useDisplay, useFontScale } from '@/hooks/use-display';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useProgressiveCount } from '@/hooks/use-progressive-count';
 import { useTheme } from '@/hooks/use-theme';
@@ -92,6 +92,7 @@ const WordRows = memo(function WordRows({
 }: AnnotatedTextProps & { words: AnnotatedWord[]; size: number }) {
   const { t } = useTranslation('words');
   const { Text: DisplayText } = useDisplay();
+  const fontScale = useFontScale();
   const { colors } = useTheme();
   const { isPinyinShown } = usePreferences();
   const openWord = useOpenWord();
@@ -118,7 +119,7 @@ const WordRows = memo(function WordRows({
         fontFamily: fonts.medium,
         fontSize: pinyinSize,
         lineHeight: Math.round(pinyinSize * 1.4),
-        paddingHorizontal: 1.5,
+        paddingHorizontal: 1.5 * fontScale,
       },
       onPressWord: canLookUp
         ? (word) => openWord({ text: word.text, pinyin: joinSyllables(word.pinyin ?? []) })
@@ -126,6 +127,7 @@ const WordRows = memo(function WordRows({
     };
   }, [
     DisplayText,
+    fontScale,
     colors,
     color,
     size,

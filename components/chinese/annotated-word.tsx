@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View, type TextStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE, type ColorName, type Colors } from '@/constants/theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, type ColorName, type Colors } from '@/constants/theme';
 import type { Display } from '@/hooks/use-display';
 import { containsHan, type IndexedWord } from '@/utils/annotated-layout';
 import { splitScriptRuns } from '@/utils/text';
@@ -30,8 +30,6 @@ interface AnnotatedWordProps {
   word: IndexedWord;
   appearance: WordAppearance;
 }
-
-const MAX_FONT_SCALE = 2;
 
 export function AnnotatedWordView({ word, appearance }: AnnotatedWordProps) {
   const { colors, size, onPressWord } = appearance;

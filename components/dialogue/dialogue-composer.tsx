@@ -34,22 +34,24 @@ export function DialogueComposer({
         <Text variant="captionStrong" color="textSecondary" style={styles.turnCount}>
           {t('dialogue.turnCount', { number: turnNumber, total: MAX_STUDENT_TURNS })}
         </Text>
-        <Button
-          label={t('dialogue.hint')}
-          icon="bulb-outline"
-          variant="secondary"
-          size="small"
-          loading={hint.isPending}
-          disabled={!canTakeTurn || hint.isSuccess}
-          onPress={dialogue.requestHint}
-        />
-        <Button
-          label={t('dialogue.end')}
-          variant="secondary"
-          size="small"
-          disabled={studentTurnCount === 0}
-          onPress={dialogue.end}
-        />
+        <View style={styles.buttons}>
+          <Button
+            label={t('dialogue.hint')}
+            icon="bulb-outline"
+            variant="secondary"
+            size="small"
+            loading={hint.isPending}
+            disabled={!canTakeTurn || hint.isSuccess}
+            onPress={dialogue.requestHint}
+          />
+          <Button
+            label={t('dialogue.end')}
+            variant="secondary"
+            size="small"
+            disabled={studentTurnCount === 0}
+            onPress={dialogue.end}
+          />
+        </View>
       </View>
       {isSpeaking ? (
         <SpokenTurnRecorder
@@ -91,5 +93,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  turnCount: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  turnCount: { flexGrow: 1, flexBasis: 64 },
 });

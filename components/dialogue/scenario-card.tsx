@@ -6,11 +6,15 @@ import { Icon } from '@/components/ui/icon';
 import { IllustrationTile, isIllustrationName } from '@/components/ui/illustration';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-display';
 import type { Schemas } from '@/services/api/client';
 
+const MIN_ROLE_WIDTH = 100;
+
 function Role({ label, name }: { label: string; name: string }) {
+  const flexBasis = MIN_ROLE_WIDTH * useFontScale();
   return (
-    <View accessible style={styles.fill}>
+    <View accessible style={[styles.role, { flexBasis }]}>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
@@ -58,7 +62,8 @@ export function ScenarioCard({ scenario, setup }: ScenarioCardProps) {
 const styles = StyleSheet.create({
   card: { gap: 10 },
   scenario: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.md },
+  role: { flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   goalLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
 });

@@ -45,9 +45,7 @@ export function SpokenTurnRecorder({
         disabled={disabled}
         error={error && !canResend ? translateError(error) : undefined}
         onRecorded={({ uri }) => sendRecording(uri)}
-        sideAction={
-          <IconButton icon="keypad-outline" label={t('typeInstead')} onPress={onSwitchToTyping} />
-        }
+        sideAction={<IconButton icon="text" label={t('typeInstead')} onPress={onSwitchToTyping} />}
         deniedContent={
           <>
             <MicrophoneNeeded message={t('microphoneTypeHint')} />

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Exercise } from './types';
 
-import { Mascot } from '@/components/ui/mascot';
+import { SideMascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -28,7 +28,7 @@ export function CheckFeedback({ exercise, score }: { exercise: Exercise; score: 
 
   return (
     <View style={styles.feedback}>
-      <Mascot pose={tone === 'success' ? 'cheer' : 'think'} size={64} />
+      <SideMascot pose={tone === 'success' ? 'cheer' : 'think'} size={64} />
       <ScrollView style={styles.scroller} contentContainerStyle={styles.texts}>
         <Text variant="prompt" color={tone} role="heading">
           {title}

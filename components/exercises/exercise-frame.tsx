@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { CheckFeedback, getFeedbackTone } from './check-feedback';
 import { ExercisePrompt } from './exercise-prompt';
@@ -67,6 +68,7 @@ export function ExerciseFrame(props: ExerciseFrameProps) {
   const { t } = useTranslation('exercise');
   const { exercise, mode, header, score, isCheckable, skip } = useStep();
   const scrollRef = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
   const isChecked = score !== undefined;
   const isInline = header === undefined;
   const canSkip = !isChecked && !isInline && mode !== 'placement';
@@ -112,7 +114,9 @@ export function ExerciseFrame(props: ExerciseFrameProps) {
       footerTone={footerTone}
       scrollRef={scrollRef}
       // The feedback can cover the marked answers, which come last.
-      onResize={() => (props.followsContent || isChecked) && scrollRef.current?.scrollToEnd()}
+      onResize={() =>
+        (props.followsContent || isChecked) && scrollRef.current?.scrollToEnd({ animated })
+      }
     >
       {content}
     </Screen>

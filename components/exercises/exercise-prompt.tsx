@@ -11,8 +11,10 @@ import { spacing } from '@/constants/theme';
 import { containsHan } from '@/utils/annotated-layout';
 import { countCodePoints } from '@/utils/text';
 
-/** A longer reference text is a passage, which is set smaller. */
+/** A longer reference text is a passage, which has no listen button. */
 const MAX_SENTENCE_LENGTH = 30;
+/** A longer text is set smaller, so that the answers stay in view. */
+const MAX_LARGE_TEXT_LENGTH = 16;
 
 interface ExercisePromptProps {
   exercise: Exercise;
@@ -38,7 +40,8 @@ export function ExercisePrompt(props: ExercisePromptProps) {
   const panelTexts = [isRevealed && audioText !== referenceText && audioText, referenceText];
 
   function renderPanel(text: string) {
-    const isSentence = countCodePoints(text) <= MAX_SENTENCE_LENGTH;
+    const length = countCodePoints(text);
+    const isSentence = length <= MAX_SENTENCE_LENGTH;
     // Hearing the text would answer a question about its reading.
     const canListen = isSentence && !hasAudio && (allowLookup || !exercise.hidePinyin);
     return (
@@ -47,7 +50,7 @@ export function ExercisePrompt(props: ExercisePromptProps) {
           <ExerciseText
             exercise={exercise}
             text={text}
-            size={isSentence && !isCompact ? 'sentence' : 'passage'}
+            size={length <= MAX_LARGE_TEXT_LENGTH && !isCompact ? 'sentence' : 'passage'}
             allowLookup={allowLookup}
           />
         </View>

@@ -68,7 +68,7 @@ export function OptionTile({ marker, label, state, onPress, renderText }: Option
       faceStyle={styles.face}
     >
       <View style={[styles.marker, { borderColor: colors[color] }]}>
-        <Text variant="bodyStrong" color={color}>
+        <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.2}>
           {marker}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Mascot } from '@/components/ui/mascot';
+import { SideMascot } from '@/components/ui/mascot';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { Text } from '@/components/ui/text';
@@ -46,7 +46,7 @@ export function ContinueCard({ entry, now, onPress }: ContinueCardProps) {
           <Text variant="bodyStrong">{`${entry.answeredCount}/${exerciseCount}`}</Text>
         </View>
       </View>
-      <Mascot pose="idle" size={84} />
+      <SideMascot pose="idle" size={84} />
     </RaisedPressable>
   );
 }

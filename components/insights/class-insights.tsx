@@ -11,7 +11,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useClassInsights, useExportGradebook, useGradebook } from '@/hooks/use-insights';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow, useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import { useNow } from '@/hooks/use-now';
 import type { Schemas } from '@/services/api/client';
 
@@ -56,7 +56,8 @@ export function ClassInsights({ classroom, header }: ClassSegmentProps) {
   const gradebook = useGradebook(classroom.id);
   const [chosenStart, setChosenStart] = useState<number>();
   const now = useNow();
-  const columnCount = useIsNarrow() ? 3 : 4;
+  const narrowColumnCount = useIsVeryNarrow() ? 2 : 3;
+  const columnCount = useIsNarrow() ? narrowColumnCount : 4;
 
   const assignments = gradebook.data?.assignments ?? [];
   const students = assignments.length > 0 ? (gradebook.data?.students ?? []) : [];

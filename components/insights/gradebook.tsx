@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   headings: { marginBottom: -spacing.sm },
   student: { minHeight: MIN_TOUCH_SIZE },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   column: { width: 50 },
   cell: {
     minHeight: 36,

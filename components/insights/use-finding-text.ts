@@ -7,13 +7,14 @@ import type { Schemas } from '@/services/api/client';
 export function useFindingText() {
   const { t } = useTranslation(['insights', 'marking']);
   const getSoundLabel = useSoundLabel();
+  const getTitleLabel = useSoundLabel({ startsSentence: true });
   return ({ kind, expected, heard = '', pinyin, words }: Schemas['ClassFinding']) => {
     if (kind === 'word') return { title: `${expected} ${pinyin}` };
     if (kind === 'category') {
       return { title: t(`marking:categories.${expected as Schemas['CorrectionCategory']}`) };
     }
     const sounds = {
-      expected: getSoundLabel({ kind, value: expected }),
+      expected: getTitleLabel({ kind, value: expected }),
       heard: getSoundLabel({ kind, value: heard }),
     };
     return { title: t('class.confusion', sounds), detail: words.join(' ') };

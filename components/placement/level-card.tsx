@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Mascot } from '@/components/ui/mascot';
+import { SideMascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -44,7 +44,7 @@ export function LevelCard({ level }: { level: number }) {
           ))}
         </View>
       </View>
-      <Mascot pose="cheer" size={100} />
+      <SideMascot pose="cheer" size={100} />
     </Card>
   );
 }

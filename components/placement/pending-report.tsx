@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { WaitingState } from '@/components/practice/waiting-state';
 import { RetryMarkingButton } from '@/components/result/retry-marking-button';
 import { RefusalDetails } from '@/components/sync/refusal-details';
 import { QueryFallback, type QueryLike } from '@/components/ui/query-state';
 import { Skeleton } from '@/components/ui/skeleton';
 import { EmptyState } from '@/components/ui/states';
+import { WaitingState } from '@/components/ui/waiting-state';
 import type { useSubmissionResult } from '@/hooks/use-submission';
 import { useIsQueueWaiting } from '@/hooks/use-sync';
 

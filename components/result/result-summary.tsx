@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Mascot } from '@/components/ui/mascot';
 import { ScoreRing } from '@/components/ui/score-ring';
+import { SummaryLine } from '@/components/ui/summary-line';
 import { Text } from '@/components/ui/text';
 import { getScoreTone, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -66,33 +67,33 @@ export function ResultSummary({ result, verdict }: ResultSummaryProps) {
 
   return (
     <Card tone="panel">
-      <View style={styles.summary} testID="result-summary">
-        {score === undefined ? (
-          <Mascot pose={submission?.state === 'failed' ? 'sad' : 'think'} size={80} />
-        ) : (
-          <ScoreRing score={score} size={80} />
-        )}
-        <View style={styles.texts}>
-          <Text variant="heading" role="heading">
-            {verdict?.headline ?? title}
-          </Text>
-          <Text color="textSecondary">{verdict?.comment ?? message}</Text>
-          <View style={styles.badges}>
-            {submission ? (
-              <Badge label={t(`states.${submission.state}`)} tone={STATE_TONES[submission.state]} />
-            ) : (
-              <QueuedBadge />
-            )}
-            {submission?.isLate && <Badge label={t('late')} tone="warning" icon="time-outline" />}
-          </View>
+      <SummaryLine
+        testID="result-summary"
+        figure={
+          score === undefined ? (
+            <Mascot pose={submission?.state === 'failed' ? 'sad' : 'think'} size={80} />
+          ) : (
+            <ScoreRing score={score} size={80} />
+          )
+        }
+      >
+        <Text variant="heading" role="heading">
+          {verdict?.headline ?? title}
+        </Text>
+        <Text color="textSecondary">{verdict?.comment ?? message}</Text>
+        <View style={styles.badges}>
+          {submission ? (
+            <Badge label={t(`states.${submission.state}`)} tone={STATE_TONES[submission.state]} />
+          ) : (
+            <QueuedBadge />
+          )}
+          {submission?.isLate && <Badge label={t('late')} tone="warning" icon="time-outline" />}
         </View>
-      </View>
+      </SummaryLine>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
 });

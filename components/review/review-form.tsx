@@ -6,6 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-display';
+import { useIsShort } from '@/hooks/use-is-short';
 import { MAX_COMMENT_LENGTH, useReviewForm } from '@/hooks/use-review';
 import type { Schemas } from '@/services/api/client';
 import { showErrorToast } from '@/services/toast';
@@ -14,6 +16,9 @@ import { countCodePoints } from '@/utils/text';
 import { SavedCommentsButton } from './saved-comments-button';
 import { ScoreStepper } from './score-stepper';
 import { VoiceCommentButton } from './voice-comment-button';
+
+/** The stepper moves below its labels when it would leave them less than this. */
+const MIN_LABEL_WIDTH = 88;
 
 interface ReviewFormProps {
   submission: Schemas['Submission'];
@@ -26,6 +31,8 @@ interface ReviewFormProps {
 export function ReviewForm({ submission, studentName, hasNext, onReturned }: ReviewFormProps) {
   const { t } = useTranslation(['submissions', 'common']);
   const form = useReviewForm(submission, studentName);
+  const fontScale = useFontScale();
+  const isShort = useIsShort();
   const [isSaving, setIsSaving] = useState(false);
   const { totalScore } = submission;
   const isScoreInvalid = form.score === undefined && form.scoreText !== '';
@@ -51,7 +58,7 @@ export function ReviewForm({ submission, studentName, hasNext, onReturned }: Rev
   return (
     <>
       <View style={styles.scoreRow}>
-        <View style={styles.scoreLabels}>
+        <View style={[styles.scoreLabels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           <Text variant="rowTitle">{t('review.finalScore')}</Text>
           <Text
             variant="caption"
@@ -72,7 +79,7 @@ export function ReviewForm({ submission, studentName, hasNext, onReturned }: Rev
         onChangeText={form.setComment}
         maxCharacters={isCommentTooLong ? MAX_COMMENT_LENGTH : undefined}
         error={isCommentTooLong ? t('common:fieldErrors.too_long') : undefined}
-        style={styles.comment}
+        style={[styles.comment, isShort && styles.shortComment]}
         trailing={
           <>
             <SavedCommentsButton comment={form.comment} onChange={form.setComment} />
@@ -91,7 +98,8 @@ export function ReviewForm({ submission, studentName, hasNext, onReturned }: Rev
 }
 
 const styles = StyleSheet.create({
-  scoreRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  scoreLabels: { flex: 1 },
+  scoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  scoreLabels: { flexGrow: 1, flexShrink: 1 },
   comment: { minHeight: 64, maxHeight: 110 },
+  shortComment: { minHeight: 44 },
 });

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ScoreRing } from '@/components/ui/score-ring';
+import { SummaryLine } from '@/components/ui/summary-line';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Schemas } from '@/services/api/client';
 import { GOOD_THRESHOLD, listProblems, PROBLEM_THRESHOLD } from '@/utils/speech-problems';
@@ -32,19 +31,11 @@ export function SpeechSummary({ result }: { result: Schemas['SpeechResult'] }) {
   useAnnouncement(`${t('common:scoreOutOf100', { score: result.overall })}. ${detail}`);
 
   return (
-    <View style={styles.summary}>
-      <ScoreRing score={result.overall} />
-      <View style={styles.texts}>
-        <Text role="heading" variant="prompt">
-          {verdict}
-        </Text>
-        <Text color="textSecondary">{detail}</Text>
-      </View>
-    </View>
+    <SummaryLine figure={<ScoreRing score={result.overall} />}>
+      <Text role="heading" variant="prompt">
+        {verdict}
+      </Text>
+      <Text color="textSecondary">{detail}</Text>
+    </SummaryLine>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1 },
-});

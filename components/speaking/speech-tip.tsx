@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { Mascot } from '@/components/ui/mascot';
+import { SideMascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { selectAdvice } from '@/utils/speech-advice';
@@ -43,7 +43,7 @@ export function SpeechTip({ problem }: { problem: SpeechProblem }) {
   const { t } = useTranslation('speaking');
   return (
     <Card tone={getSeverity(problem.score)} style={styles.tip}>
-      <Mascot pose="listen" size={56} />
+      <SideMascot pose="listen" size={56} />
       <Text style={styles.text}>
         <Text variant="bodyStrong">{describeProblem(t, problem)}</Text>{' '}
         {t(`advice.${selectAdvice(problem)}`)}

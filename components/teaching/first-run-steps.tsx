@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Mascot } from '@/components/ui/mascot';
+import { SideMascot } from '@/components/ui/mascot';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 
@@ -19,7 +19,7 @@ export function FirstRunSteps({ isDone }: { isDone: Record<Step, boolean> }) {
 
   return (
     <Card tone="panel" style={styles.card}>
-      <Mascot pose={isDone.publish ? 'cheer' : 'idle'} size={64} />
+      <SideMascot pose={isDone.publish ? 'cheer' : 'idle'} size={64} />
       <View role="list" style={styles.steps}>
         {STEPS.map((step) => (
           <View key={step} role="listitem" style={styles.step}>

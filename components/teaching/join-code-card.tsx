@@ -12,11 +12,10 @@ import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
 import { useDevice } from '@/contexts/device-context';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useTheme } from '@/hooks/use-theme';
 import { showErrorToast, showToast } from '@/services/toast';
 import { buildJoinLink } from '@/utils/join-code';
-
-const QR_SIZE = 232;
 
 export function JoinCodeCard({ className, code }: { className: string; code: string }) {
   const { t } = useTranslation(['teaching', 'common']);
@@ -24,6 +23,7 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
   const { clipboard, sharing } = useDevice();
   const [isQrVisible, setIsQrVisible] = useState(false);
   const tileVariant = useIsNarrow() ? 'button' : 'heading';
+  const qrSize = useIsShort() ? 176 : 232;
   const link = buildJoinLink(code);
 
   const copyCode = () =>
@@ -102,7 +102,7 @@ export function JoinCodeCard({ className, code }: { className: string; code: str
           aria-label={t('joinCode.qrLabel')}
           style={[styles.qr, { backgroundColor: colors.paper, borderColor: colors.outline }]}
         >
-          <QrCode value={link} size={QR_SIZE} />
+          <QrCode value={link} size={qrSize} />
         </View>
         <Text variant="display" align="center" maxFontSizeMultiplier={1.2} style={styles.largeCode}>
           {code}

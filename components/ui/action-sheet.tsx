@@ -4,14 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { ActionSheetCustom } from 'react-native-actionsheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OUTLINE_WIDTH, radius, spacing, type ColorName } from '@/constants/theme';
+import {
+  MAX_CONTENT_WIDTH,
+  MAX_FONT_SCALE,
+  OUTLINE_WIDTH,
+  radius,
+  spacing,
+  typography,
+  type ColorName,
+} from '@/constants/theme';
 import { useOverlayState, type ActionSheetOptions } from '@/contexts/overlay-context';
 import { useFontScale } from '@/hooks/use-display';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
 
-const ROW_HEIGHT = 54;
+/** Room for two lines of an option, and for one line of the title below the handle. */
+const OPTION_TEXT_HEIGHT = 2 * typography.rowTitle.lineHeight;
+const OPTION_PADDING = 10;
+const TITLE_PADDING = 37;
 /** iOS refuses to present a modal or a picker until it has dismissed the sheet's own modal. */
 const ACTION_DELAY_MS = 100;
 
@@ -35,14 +46,18 @@ export function ActionSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<ActionSheetCustom>(null);
-  useEffect(() => sheetRef.current?.show(), []);
+  const fontScale = Math.min(useFontScale(), MAX_FONT_SCALE);
+  useEffect(() => sheetRef.current?.show(), [fontScale]);
 
   // The library adds up these heights and margins to size the sheet, so they must be numbers.
-  const height = ROW_HEIGHT * Math.max(1, useFontScale());
+  const height = OPTION_PADDING + OPTION_TEXT_HEIGHT * fontScale;
+  const titleHeight = TITLE_PADDING + typography.label.lineHeight * fontScale;
   const row = { height, marginTop: 0, backgroundColor: colors.background };
 
   return (
     <ActionSheetCustom
+      // The library sizes the sheet from its previous props, so new heights need a new instance.
+      key={fontScale}
       ref={sheetRef}
       title={
         <View testID="action-sheet" style={styles.heading}>
@@ -74,10 +89,11 @@ export function ActionSheet({
         setTimeout(() => actions[index]?.onPress(), ACTION_DELAY_MS);
       }}
       styles={{
+        wrapper: styles.wrapper,
         overlay: { opacity: 1, backgroundColor: colors.scrim },
         body: [styles.body, { backgroundColor: colors.background, borderColor: colors.outline }],
         titleBox: {
-          height: title ? height : spacing.xl,
+          height: title ? titleHeight : spacing.xl,
           backgroundColor: colors.transparent,
         },
         buttonBox: { ...row, borderBottomWidth: 1, borderColor: colors.divider },
@@ -101,7 +117,9 @@ export function useActionSheet() {
 }
 
 const styles = StyleSheet.create({
+  wrapper: { justifyContent: 'center' },
   body: {
+    maxWidth: MAX_CONTENT_WIDTH,
     borderTopWidth: OUTLINE_WIDTH,
     borderTopStartRadius: radius.sheet,
     borderTopEndRadius: radius.sheet,
@@ -110,7 +128,8 @@ const styles = StyleSheet.create({
     flex: 1,
     maxWidth: '100%',
     alignItems: 'center',
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
     gap: spacing.md,
   },
   handle: { width: 40, height: 4, borderRadius: radius.pill },

@@ -23,6 +23,8 @@ const VARIANTS = {
   text: { tone: undefined, color: 'link' },
 } as const;
 
+const MUTED_PRIMARY = { tone: 'selected', color: 'text' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -49,8 +51,10 @@ export function Button({
   style,
   testID,
 }: ButtonProps) {
-  const { colors } = useTheme();
-  const { tone, color } = VARIANTS[variant];
+  const { colors, scheme } = useTheme();
+  // Ink on a dimmed primary face is illegible on the dark background.
+  const isMuted = disabled && variant === 'primary' && scheme === 'dark';
+  const { tone, color } = isMuted ? MUTED_PRIMARY : VARIANTS[variant];
   const isRegular = size === 'regular' && variant !== 'text';
   const controlProps = {
     'aria-label': accessibilityLabel,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 
 import { Card } from './card';
-import { Mascot, type MascotPose } from './mascot';
+import { SideMascot, type MascotPose } from './mascot';
 import { Text } from './text';
 
 interface HeroCardProps extends PropsWithChildren {
@@ -26,7 +26,7 @@ export function HeroCard({ label, title, caption, pose, children }: HeroCardProp
           </Text>
           {!!caption && <Text variant="caption">{caption}</Text>}
         </View>
-        <Mascot pose={pose} size={80} />
+        <SideMascot pose={pose} size={80} />
       </View>
       <View style={styles.actions}>{children}</View>
     </Card>

@@ -3,6 +3,7 @@ import { SvgXml } from 'react-native-svg';
 
 import { illustrations } from '@/assets/illustrations';
 import { getToneColors, type Tone } from '@/constants/theme';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 
 export type IllustrationName = keyof typeof illustrations;
@@ -26,12 +27,14 @@ export function Illustration({ name, size = 28 }: IllustrationProps) {
   );
 }
 
+/** Leads a row. Under very large text it leaves the whole line to the text. */
 export function IllustrationTile({
   name,
   size = 48,
   tone = 'neutral',
 }: IllustrationProps & { tone?: Tone }) {
   const backgroundColor = getToneColors(useTheme().colors, tone).background;
+  if (useIsVeryNarrow()) return null;
   return (
     <View style={[styles.tile, { width: size, height: size, backgroundColor }]}>
       <Illustration name={name} size={size * 0.62} />

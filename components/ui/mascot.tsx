@@ -1,7 +1,9 @@
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { palettes } from '@/constants/theme';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 
 export type MascotPose = 'idle' | 'cheer' | 'think' | 'sad' | 'listen';
@@ -95,4 +97,9 @@ export function Mascot({ pose = 'idle', size = 120 }: { pose?: MascotPose; size?
       </Svg>
     </View>
   );
+}
+
+/** The mascot beside a text. Under very large text it leaves the whole line to the text. */
+export function SideMascot(props: ComponentProps<typeof Mascot>) {
+  return useIsVeryNarrow() ? null : <Mascot {...props} />;
 }

@@ -7,7 +7,7 @@ import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { Button, type ButtonProps } from './button';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
-import { Mascot, type MascotPose } from './mascot';
+import { SideMascot, type MascotPose } from './mascot';
 import { Text } from './text';
 
 interface NoticeProps {
@@ -30,7 +30,7 @@ export function Notice({ tone = 'neutral', icon, pose, title, message, action }:
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, pose && styles.centered]}
     >
-      {pose && <Mascot pose={pose} size={isNarrow ? 44 : 56} />}
+      {pose && <SideMascot pose={pose} size={isNarrow ? 44 : 56} />}
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.content}>
         {!!title && (

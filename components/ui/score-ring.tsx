@@ -4,12 +4,15 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { getScoreTone, type ColorName } from '@/constants/theme';
 import { useCountUp } from '@/hooks/use-count-up';
+import { useFontScale } from '@/hooks/use-display';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
 
 const RING_COLORS = { success: 'successFill', warning: 'primary', danger: 'dangerFill' } as const;
 const MIN_COUNT_UP_SIZE = 60;
+/** The ring grows with the text size up to this factor. */
+const MAX_SCALE = 1.5;
 
 interface ScoreRingProps {
   /** From 0 to 100. */
@@ -19,10 +22,11 @@ interface ScoreRingProps {
   color?: ColorName;
 }
 
-export function ScoreRing({ score, size = 72, color }: ScoreRingProps) {
+export function ScoreRing({ score, size: baseSize = 72, color }: ScoreRingProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const displayedScore = useCountUp(score, size >= MIN_COUNT_UP_SIZE);
+  const displayedScore = useCountUp(score, baseSize >= MIN_COUNT_UP_SIZE);
+  const size = Math.round(baseSize * Math.min(useFontScale(), MAX_SCALE));
   const strokeWidth = Math.round(size * 0.11);
   const center = size / 2;
   const circle = { cx: center, cy: center, r: center - strokeWidth / 2, strokeWidth, fill: 'none' };

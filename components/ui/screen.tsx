@@ -18,6 +18,7 @@ import {
 } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { FooterContent } from './footer-content';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useRefreshControl } from './use-refresh-control';
 
@@ -81,7 +82,7 @@ export function Screen({
         hasFooterBorder && styles.footerBorder,
       ]}
     >
-      <View style={[styles.column, styles.footer]}>{footer}</View>
+      <FooterContent style={[styles.column, styles.footer]}>{footer}</FooterContent>
     </View>
   );
 

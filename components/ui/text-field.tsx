@@ -10,7 +10,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { fonts, MIN_TOUCH_SIZE, OUTLINE_WIDTH, radius, spacing } from '@/constants/theme';
+import {
+  fonts,
+  MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  OUTLINE_WIDTH,
+  radius,
+  spacing,
+} from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDisplay } from '@/hooks/use-display';
 import { useFormatters } from '@/hooks/use-formatters';
@@ -75,7 +82,8 @@ export function TextField({
     length < minCharacters ? t('field.minimumLength', { limit: minCharacters }) : undefined;
   const note = error ?? hint ?? minimumHint;
   const hasChinese = splitScriptRuns(text).some((run) => run.isChinese);
-  const idleBorderColor = isFocused ? colors.controlEdge : colors.outline;
+  const focusColor = scheme === 'dark' ? colors.primary : colors.controlEdge;
+  const idleBorderColor = isFocused ? focusColor : colors.outline;
 
   return (
     <View style={[styles.field, containerStyle]}>
@@ -104,7 +112,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           secureTextEntry={secureTextEntry && !isRevealed}
           onFocus={(event) => {

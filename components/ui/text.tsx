@@ -3,6 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import {
   fonts,
+  MAX_FONT_SCALE,
   systemFonts,
   typography,
   type ColorName,
@@ -24,8 +25,6 @@ export interface TextProps extends NativeTextProps {
   isLocalized?: boolean;
   ref?: Ref<NativeText>;
 }
-
-const MAX_FONT_SCALE = 2;
 
 function renderScriptRuns(runs: ScriptRun[]): ReactNode {
   return runs.map(({ text, isChinese }, index) =>

@@ -1,12 +1,15 @@
 import { HanziWriter, useHanziWriter } from '@jamsch/react-native-hanzi-writer';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui/button';
 import { DirectionView } from '@/components/ui/direction-view';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useTheme } from '@/hooks/use-theme';
 import type { Schemas } from '@/services/api/client';
 import { triggerHaptic } from '@/services/haptics';
@@ -26,6 +29,8 @@ interface StrokePracticeProps {
 export function StrokePractice({ character, strokes }: StrokePracticeProps) {
   const { t } = useTranslation('words');
   const { colors } = useTheme();
+  // The canvas has a fixed size and its sheet cannot scroll, so the rest must make room.
+  const isShort = useIsShort();
   const writer = useHanziWriter({ character, loader: () => strokes });
   const quiz = writer.quiz.useStore((state) => state);
   const [isTraced, setIsTraced] = useState(false);
@@ -63,6 +68,20 @@ export function StrokePractice({ character, strokes }: StrokePracticeProps) {
   const progress = describeProgress();
   useAnnouncement(progress);
 
+  const watchProps = {
+    icon: 'play',
+    label: t('strokes.play'),
+    disabled: !isReady,
+    onPress: () => {
+      setIsTraced(false);
+      playAnimation();
+    },
+  } as const;
+  const traceProps = {
+    label: t(quiz.active ? 'strokes.restart' : 'strokes.trace'),
+    disabled: !isReady,
+    onPress: startTracing,
+  };
   const inkColor = isTraced ? colors.success : colors.text;
   return (
     <>
@@ -85,32 +104,32 @@ export function StrokePractice({ character, strokes }: StrokePracticeProps) {
           </HanziWriter.Svg>
         </HanziWriter>
       </DirectionView>
-      <StrokeSteps outlines={strokes.strokes} />
-      <Text variant="bodyStrong" align="center" color={isTraced ? 'success' : 'textSecondary'}>
+      {!isShort && <StrokeSteps outlines={strokes.strokes} />}
+      <Text
+        variant="bodyStrong"
+        align="center"
+        color={isTraced ? 'success' : 'textSecondary'}
+        maxFontSizeMultiplier={1.3}
+      >
         {progress}
       </Text>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="play"
-          label={t('strokes.play')}
-          disabled={!isReady}
-          onPress={() => {
-            setIsTraced(false);
-            playAnimation();
-          }}
-        />
-        <Button
-          icon={quiz.active ? 'refresh' : 'pencil'}
-          label={t(quiz.active ? 'strokes.restart' : 'strokes.trace')}
-          disabled={!isReady}
-          onPress={startTracing}
-        />
-      </ButtonRow>
+      {isShort ? (
+        <View style={styles.compactActions}>
+          <IconButton variant="raised" size={54} {...watchProps} />
+          <Button style={styles.fill} {...traceProps} />
+        </View>
+      ) : (
+        <ButtonRow>
+          <Button variant="secondary" {...watchProps} />
+          <Button icon={quiz.active ? 'refresh' : 'pencil'} {...traceProps} />
+        </ButtonRow>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   canvas: { width: CANVAS_SIZE, height: CANVAS_SIZE, alignSelf: 'center' },
+  compactActions: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  fill: { flex: 1 },
 });

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   withAction: { paddingEnd: MIN_TOUCH_SIZE + spacing.sm },
   headword: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   characters: { flexShrink: 1, fontSize: 26, lineHeight: 35 },
-  pinyin: { flexShrink: 1 },
+  pinyin: { flexShrink: 1, maxWidth: '100%' },
   action: {
     position: 'absolute',
     top: 0,

@@ -2,11 +2,11 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { FormIntro } from '@/components/auth/form-intro';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 import { GroupRow, RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { SectionLabel } from '@/components/ui/section-label';
 import { CREDITS } from '@/constants/credits';
 import { showErrorToast } from '@/services/toast';
@@ -15,7 +15,7 @@ export function AboutScreen() {
   const { t } = useTranslation(['account', 'common']);
   return (
     <Screen title={t('about.title')}>
-      <FormIntro
+      <ScreenIntro
         pose="cheer"
         title={t('common:appName')}
         message={t('about.version', { version: Constants.expoConfig?.version })}

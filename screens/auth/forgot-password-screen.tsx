@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '@/components/auth/credential-fields';
-import { FormIntro } from '@/components/auth/form-intro';
 import { FormFooter } from '@/components/ui/form-footer';
 import { Screen } from '@/components/ui/screen';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { useAuthentication } from '@/hooks/use-account';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import type { ScreenProps } from '@/navigation/types';
@@ -28,7 +28,11 @@ export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotP
       title={t('reset.title')}
       footer={<FormFooter label={t('reset.sendCode')} {...submission} />}
     >
-      <FormIntro pose="think" title={t('reset.requestTitle')} message={t('reset.requestMessage')} />
+      <ScreenIntro
+        pose="think"
+        title={t('reset.requestTitle')}
+        message={t('reset.requestMessage')}
+      />
       <EmailField
         control={form.control}
         name="email"

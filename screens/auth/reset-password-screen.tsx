@@ -3,11 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NewPasswordField } from '@/components/auth/credential-fields';
-import { FormIntro } from '@/components/auth/form-intro';
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
 import { FormFooter } from '@/components/ui/form-footer';
 import { Screen } from '@/components/ui/screen';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { useAuthentication } from '@/hooks/use-account';
 import { useFormSubmit } from '@/hooks/use-form-submit';
 import type { ScreenProps } from '@/navigation/types';
@@ -33,7 +33,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
       title={t('reset.title')}
       footer={<FormFooter label={t('reset.submit')} {...submission} />}
     >
-      <FormIntro
+      <ScreenIntro
         pose="listen"
         title={t('reset.confirmTitle')}
         message={t('reset.confirmMessage', { email })}

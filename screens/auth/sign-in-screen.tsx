@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
-import { FormIntro } from '@/components/auth/form-intro';
 import { Button } from '@/components/ui/button';
 import { FormFooter } from '@/components/ui/form-footer';
 import { Screen } from '@/components/ui/screen';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { useSession } from '@/contexts/session-context';
 import { useAuthentication } from '@/hooks/use-account';
 import { useFormSubmit } from '@/hooks/use-form-submit';
@@ -27,7 +27,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <Screen title={t('signIn')} footer={<FormFooter label={t('signIn')} {...submission} />}>
-      <FormIntro
+      <ScreenIntro
         pose="idle"
         title={t('welcomeBack')}
         message={t(expiredEmail ? 'sessionExpired' : 'signInMessage')}

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { JoinCodeScanner } from '@/components/homework/join-code-scanner';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { Mascot } from '@/components/ui/mascot';
 import { Screen } from '@/components/ui/screen';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { fonts, spacing } from '@/constants/theme';
+import { fonts } from '@/constants/theme';
 import { useDevice } from '@/contexts/device-context';
 import { useJoinClass } from '@/hooks/use-membership';
 import type { ScreenProps } from '@/navigation/types';
@@ -68,15 +67,11 @@ function JoinClassForm({ route, navigation }: ScreenProps<'JoinClass'>) {
         />
       }
     >
-      <View style={styles.introduction}>
-        <Mascot pose={error ? 'think' : 'idle'} size={104} />
-        <Text variant="prompt" role="heading" align="center">
-          {t('join.heading')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('join.message')}
-        </Text>
-      </View>
+      <ScreenIntro
+        pose={error ? 'think' : 'idle'}
+        title={t('join.heading')}
+        message={t('join.message')}
+      />
       <TextField
         label={t('join.codeLabel')}
         value={text}
@@ -120,7 +115,6 @@ export function JoinClassScreen(props: ScreenProps<'JoinClass'>) {
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
   code: {
     minHeight: 68,
     fontFamily: fonts.black,

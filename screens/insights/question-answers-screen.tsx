@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ExercisePrompt } from '@/components/exercises/exercise-prompt';
 import { KeySheet } from '@/components/insights/key-sheet';
@@ -26,10 +27,11 @@ export function QuestionAnswersScreen({ route }: ScreenProps<'QuestionAnswers'>)
   const { t: translateAnswer } = useTranslation('assistant');
   const insights = useAssignmentInsights(assignmentId);
   const answers = useExerciseAnswers(assignmentId, exerciseId);
+  const animated = !useReducedMotion();
   const list = useRef<FlashListRef<Schemas['StudentAnswer']>>(null);
   const sequence = useRecordingSequence(
     answers,
-    (index) => void list.current?.scrollToIndex({ index, animated: true }),
+    (index) => void list.current?.scrollToIndex({ index, animated }),
   );
   const [isCorrectingKey, setIsCorrectingKey] = useState(false);
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ScoreCell } from '@/components/insights/gradebook';
 import { Card } from '@/components/ui/card';
@@ -9,8 +9,8 @@ import { ScoreRing } from '@/components/ui/score-ring';
 import { Screen } from '@/components/ui/screen';
 import { Sparkline } from '@/components/ui/sparkline';
 import { EmptyState } from '@/components/ui/states';
+import { SummaryLine } from '@/components/ui/summary-line';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
 import { useGradebook } from '@/hooks/use-insights';
 import type { ScreenProps } from '@/navigation/types';
@@ -39,15 +39,12 @@ export function StudentTrendScreen({ route, navigation }: ScreenProps<'StudentTr
         header={
           student?.meanScore !== undefined && (
             <Card tone="panel">
-              <View style={styles.summary}>
-                <ScoreRing score={student.meanScore} size={64} />
-                <View style={styles.texts}>
-                  <Text variant="rowTitle">{t('trend.mean')}</Text>
-                  <Text color="textSecondary">
-                    {t('trend.scored', { part: scores.length, total: results.length })}
-                  </Text>
-                </View>
-              </View>
+              <SummaryLine figure={<ScoreRing score={student.meanScore} size={64} />}>
+                <Text variant="rowTitle">{t('trend.mean')}</Text>
+                <Text color="textSecondary">
+                  {t('trend.scored', { part: scores.length, total: results.length })}
+                </Text>
+              </SummaryLine>
               <View aria-hidden>
                 <Sparkline scores={scores} />
               </View>
@@ -67,8 +64,3 @@ export function StudentTrendScreen({ route, navigation }: ScreenProps<'StudentTr
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1 },
-});

@@ -5,8 +5,8 @@ import { RetakeNotice } from '@/components/placement/retake-notice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Illustration } from '@/components/ui/illustration';
-import { Mascot } from '@/components/ui/mascot';
 import { Screen } from '@/components/ui/screen';
+import { ScreenIntro } from '@/components/ui/screen-intro';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { usePlacement, useStartPlacement } from '@/hooks/use-placement';
@@ -57,15 +57,7 @@ export function PlacementScreen({ navigation }: ScreenProps<'Placement'>) {
 
   return (
     <Screen title={t('title')} footer={footer}>
-      <View style={styles.hero}>
-        <Mascot pose="idle" size={128} />
-        <Text role="heading" variant="heading" align="center">
-          {t('welcome.title')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('intro.message')}
-        </Text>
-      </View>
+      <ScreenIntro pose="idle" title={t('welcome.title')} message={t('intro.message')} />
       {retakeAt && <RetakeNotice retakeAt={retakeAt} />}
       {FACTS.map(({ key, illustration }) => (
         <Card key={key} tone="panel" style={styles.fact}>
@@ -83,7 +75,6 @@ export function PlacementScreen({ navigation }: ScreenProps<'Placement'>) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   factTexts: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WaitingState } from '@/components/practice/waiting-state';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState } from '@/components/ui/states';
+import { WaitingState } from '@/components/ui/waiting-state';
 import { useStartPractice } from '@/hooks/use-practice';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -10,6 +10,7 @@ import { SectionLabel } from '@/components/ui/section-label';
 import { Text } from '@/components/ui/text';
 import { FieldButton, TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { Schemas } from '@/services/api/client';
 import { removeAt } from '@/utils/arrays';
 
@@ -22,6 +23,7 @@ const EMPTY_PAIR = { left: '', right: '' };
 function MatchForm(props: ExerciseFormProps) {
   const { t } = useTranslation('editor');
   const { content, onChange, getError } = props;
+  const isStacked = useIsNarrow();
   const pairs = content.pairs ?? [];
 
   const changePair = (index: number, change: Partial<Schemas['Pair']>) =>
@@ -45,7 +47,7 @@ function MatchForm(props: ExerciseFormProps) {
       {pairs.map((pair, index) => {
         const number = index + 1;
         return (
-          <View key={index} style={styles.pair}>
+          <View key={index} style={[styles.pair, isStacked && styles.stackedPair]}>
             <PairPhotoButton
               pairNumber={number}
               imageUrl={pair.leftImageUrl}
@@ -57,33 +59,35 @@ function MatchForm(props: ExerciseFormProps) {
                 })
               }
             />
-            <TextField
-              label={t('match.left', { number })}
-              hidesLabel
-              placeholder={t(pair.leftImageId ? 'match.photoDescription' : 'match.word')}
-              value={pair.left}
-              onChangeText={(left) => changePair(index, { left })}
-              error={getError(`pairs.${index}.left`)}
-              containerStyle={styles.left}
-            />
-            <TextField
-              label={t('match.right', { number })}
-              hidesLabel
-              placeholder={t(pair.leftImageId ? 'match.word' : 'match.meaning')}
-              value={pair.right}
-              onChangeText={(right) => changePair(index, { right })}
-              error={getError(`pairs.${index}.right`)}
-              containerStyle={styles.right}
-              trailing={
-                pairs.length > MIN_PAIRS && (
-                  <FieldButton
-                    icon="close"
-                    label={t('match.removePair', { number })}
-                    onPress={() => onChange({ pairs: removeAt(pairs, index) })}
-                  />
-                )
-              }
-            />
+            <View style={[styles.fields, !isStacked && styles.fieldRow]}>
+              <TextField
+                label={t('match.left', { number })}
+                hidesLabel
+                placeholder={t(pair.leftImageId ? 'match.photoDescription' : 'match.word')}
+                value={pair.left}
+                onChangeText={(left) => changePair(index, { left })}
+                error={getError(`pairs.${index}.left`)}
+                containerStyle={!isStacked && styles.left}
+              />
+              <TextField
+                label={t('match.right', { number })}
+                hidesLabel
+                placeholder={t(pair.leftImageId ? 'match.word' : 'match.meaning')}
+                value={pair.right}
+                onChangeText={(right) => changePair(index, { right })}
+                error={getError(`pairs.${index}.right`)}
+                containerStyle={!isStacked && styles.right}
+                trailing={
+                  pairs.length > MIN_PAIRS && (
+                    <FieldButton
+                      icon="close"
+                      label={t('match.removePair', { number })}
+                      onPress={() => onChange({ pairs: removeAt(pairs, index) })}
+                    />
+                  )
+                }
+              />
+            </View>
           </View>
         );
       })}
@@ -125,6 +129,9 @@ export const matchForm: ExerciseFormDefinition = {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  stackedPair: { marginBottom: spacing.sm },
+  fields: { flex: 1, gap: 6 },
+  fieldRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   left: { flex: 4 },
   right: { flex: 7 },
 });

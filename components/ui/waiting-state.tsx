@@ -1,9 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/states';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+
+import { EmptyState } from './states';
 
 /** Fills a screen while the model writes something whose layout is not known yet. */
 export function WaitingState({ title, message }: { title: string; message: string }) {

@@ -1,25 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Mascot, type MascotPose } from '@/components/ui/mascot';
-import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useIsShort } from '@/hooks/use-is-short';
 
-interface FormIntroProps {
+import { Mascot, type MascotPose } from './mascot';
+import { Text } from './text';
+
+interface ScreenIntroProps {
   pose: MascotPose;
   title: string;
   message: string;
 }
 
-export function FormIntro({ pose, title, message }: FormIntroProps) {
+/** The mascot with a heading and a sentence, above a form or a list of facts. */
+export function ScreenIntro({ pose, title, message }: ScreenIntroProps) {
   const isShort = useIsShort();
   return (
     <View style={styles.intro}>
       <Mascot pose={pose} size={isShort ? 72 : 104} />
-      <Text variant="prompt" align="center">
+      <Text role="heading" variant="prompt" align="center" style={styles.text}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" style={styles.text}>
         {message}
       </Text>
     </View>
@@ -28,4 +30,5 @@ export function FormIntro({ pose, title, message }: FormIntroProps) {
 
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+  text: { alignSelf: 'stretch' },
 });
