@@ -1,9 +1,10 @@
 import { resources } from '@/locales/resources';
 
-import { listHorizontalOverflows, listViolations } from './support/audits';
+import { listViolations } from './support/audits';
 import { listScreenStates, openScreenState } from './support/catalogue';
 import { expect, test } from './support/fixtures';
-import { switchLanguage, switchTheme, switchViewport } from './support/variants';
+import { listLayoutProblems } from './support/layout-audit';
+import { switchFontScale, switchLanguage, switchTheme, switchViewport } from './support/variants';
 
 const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
@@ -23,10 +24,14 @@ for (const state of listScreenStates()) {
       .toEqual([]);
 
     await switchViewport(page, '320x568');
+    await switchFontScale(page, 2);
+    await expect.poll(() => listLayoutProblems(page, 'en'), 'layout at 200%').toEqual([]);
+
+    await switchFontScale(page, 1);
     for (const language of Object.keys(resources)) {
       await switchLanguage(page, language);
       await expect
-        .poll(() => listHorizontalOverflows(page), `overflows in ${language}`)
+        .poll(() => listLayoutProblems(page, language), `layout in ${language}`)
         .toEqual([]);
     }
   });

@@ -1,5 +1,6 @@
 // Usage: npm run screenshots -- [PATTERN...] [--viewport 320x568] [--theme dark] [--language de]
-// Each option takes a comma-separated list; every combination is captured.
+//   [--font-scale 2]
+// The first three options take comma-separated lists; every combination is captured.
 import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
@@ -9,6 +10,7 @@ const { values, positionals } = parseArgs({
     viewport: { type: 'string' },
     theme: { type: 'string' },
     language: { type: 'string' },
+    'font-scale': { type: 'string' },
   },
 });
 
@@ -20,6 +22,7 @@ const { status } = spawnSync('playwright', ['test', '--project=screenshots', ...
     SCREENSHOT_VIEWPORT: values.viewport,
     SCREENSHOT_THEME: values.theme,
     SCREENSHOT_LANGUAGE: values.language,
+    SCREENSHOT_FONT_SCALE: values['font-scale'],
   },
 });
 process.exitCode = status ?? 1;

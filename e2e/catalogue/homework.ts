@@ -92,6 +92,13 @@ export const states: ScreenStates = {
     await context.page.getByRole('radio').nth(1).click();
     await pressButtons(context.page, context.t('exercise:check'));
   },
+  async 'ask-why'(context) {
+    const { page, t } = context;
+    await openRunner(context, ALL_TYPES);
+    await page.getByRole('radio').nth(1).click();
+    await pressButtons(page, t('exercise:check'), t('assistant:askWhy.action'));
+    await page.getByText(t('marking:sampleLabel')).waitFor();
+  },
   async 'true-false-listening'(context) {
     await openRunner(context, [
       { ...TRUE_FALSE, skill: 'listen', referenceText: '', audioText: TRUE_FALSE.referenceText },

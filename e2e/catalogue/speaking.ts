@@ -48,6 +48,20 @@ export const states: ScreenStates = {
     await pressButton(context, context.t('audio:record.start'));
     await waitForRecording(context.page, 1);
   },
+  async interrupted(context) {
+    const { page, t } = context;
+    await openWithMicrophone(context);
+    await pressButton(context, t('audio:record.start'));
+    await waitForRecording(page, 2);
+    // react-native-web reports a hidden page as an app in the background.
+    await page.evaluate(() => {
+      Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+      Reflect.deleteProperty(document, 'visibilityState');
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await page.getByText(t('audio:record.interrupted')).waitFor();
+  },
   async 'too-short'(context) {
     await openWithMicrophone(context);
     await pressButton(context, context.t('audio:record.start'));

@@ -34,13 +34,17 @@ export function listScreenStates() {
   });
 }
 
+export function createTranslator(language: string): Promise<StateContext['t']> {
+  const options = { resources, lng: language, defaultNS: 'common' };
+  return createInstance().init({ ...options, interpolation: { escapeValue: false } });
+}
+
 /** Brings `state` on screen in English and waits until only a "loading" state has a skeleton. */
 export async function openScreenState(
   { name, open }: ReturnType<typeof listScreenStates>[number],
   { page, openApp }: Omit<StateContext, 't'>,
 ): Promise<void> {
-  const options = { resources, lng: 'en', defaultNS: 'common' };
-  const t = await createInstance().init({ ...options, interpolation: { escapeValue: false } });
+  const t = await createTranslator('en');
   // Metro's sockets carry hot reloads, and warnings that it is slow to symbolicate.
   await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   await open({ page, openApp, t });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 declare global {
   /** Exposed by dev/index.ts. */
   function applyLanguage(language: string): void;
+  function setFontScale(fontScale: number): void;
 }
 
 const MAX_STABILITY_FRAMES = 15;
@@ -38,5 +39,10 @@ export async function switchTheme(page: Page, theme: string): Promise<void> {
 
 export async function switchLanguage(page: Page, language: string): Promise<void> {
   await page.evaluate((code) => applyLanguage(code), language);
+  await waitUntilStable(page);
+}
+
+export async function switchFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate((scale) => setFontScale(scale), fontScale);
   await waitUntilStable(page);
 }
