@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { VoiceBubble } from '@/components/audio/voice-bubble';
 import { ChatBubble } from '@/components/chat/chat-bubble';
 import type { AnswerReviewProps } from '@/components/exercises/types';
 import { FeedbackSummary } from '@/components/feedback/feedback-summary';
@@ -9,6 +8,7 @@ import { SentenceCorrection } from '@/components/feedback/sentence-correction';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 
+import { SpokenTurnReview } from './spoken-turn-review';
 import { TurnBubble } from './turn-bubble';
 
 /** The conversation, with the correction of each student turn in its bubble once it is marked. */
@@ -33,7 +33,9 @@ export function DialogueReview({ exercise, answer }: AnswerReviewProps) {
               label={t('feedback.turn', { number: studentTurnIndex + 1 })}
               sentence={sentence}
             />
-            {!!turn.audioUrl && <VoiceBubble uri={turn.audioUrl} isBare />}
+            {!!turn.audioUrl && (
+              <SpokenTurnReview audioUrl={turn.audioUrl} result={sentence.speech} />
+            )}
           </ChatBubble>
         ) : (
           <TurnBubble key={index} exercise={exercise} turn={turn} annotations={annotations} />

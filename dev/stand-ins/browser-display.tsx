@@ -50,9 +50,14 @@ function FittedText({ ref, ...props }: ComponentProps<Display['Text']>) {
   useLayoutEffect(() => {
     const element = textRef.current;
     if (!element?.parentElement || !fontSize) return;
-    const observer = new ResizeObserver(() => shrinkToFit(element, fontSize));
+    const fitText = () => shrinkToFit(element, fontSize);
+    const observer = new ResizeObserver(fitText);
     observer.observe(element.parentElement);
-    return () => observer.disconnect();
+    document.fonts.addEventListener('loadingdone', fitText);
+    return () => {
+      observer.disconnect();
+      document.fonts.removeEventListener('loadingdone', fitText);
+    };
   });
   return <Text {...props} ref={textRef} />;
 }

@@ -97,7 +97,7 @@ export const states: ScreenStates = {
     await openRunner(context, ALL_TYPES);
     await page.getByRole('radio').nth(1).click();
     await pressButtons(page, t('exercise:check'), t('assistant:askWhy.action'));
-    await page.getByText(t('marking:sampleLabel')).waitFor();
+    await page.getByText(t('marking:sample')).waitFor();
   },
   async 'true-false-listening'(context) {
     await openRunner(context, [

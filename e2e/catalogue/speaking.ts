@@ -118,6 +118,19 @@ export const states: ScreenStates = {
     await openWithMicrophone(context, DIALOGUE);
     await pressButton(context, context.t('speaking:speakTurn'));
   },
+  async 'dialogue-result'(context) {
+    const { page, t } = context;
+    const { student, assignmentId } = await createHomework([DIALOGUE]);
+    await allowMicrophone(page);
+    await context.openApp({ user: student, path: `/assignments/${assignmentId}` });
+    await pressButton(context, t('speaking:speakTurn'));
+    await recordFor(page, 3, { start: t('audio:record.hold'), stop: t('audio:record.stop') });
+    await page.getByText(t('marking:dialogue.turnCount', { number: 2, total: 10 })).waitFor();
+    await pressButton(context, t('marking:dialogue.end'));
+    await pressButton(context, t('exercise:submit'));
+    const finding = t('speaking:finding.heardTone4', { hanzi: '茶' });
+    await page.getByText(finding).scrollIntoViewIfNeeded();
+  },
   listening: (context) => openExercise(context, LISTENING),
   async 'say-it'({ page, openApp }) {
     await allowMicrophone(page);
