@@ -46,3 +46,17 @@ test('holding the button speaks a dialogue turn', async ({ page, openApp }) => {
   await expect(page.getByRole('button', { name: 'Play recording' })).toBeVisible();
   await expect(page.getByText('Turn 2 of 10')).toBeVisible();
 });
+
+test('the recorder leaves the partner’s line in view on a small phone', async ({
+  page,
+  openApp,
+}) => {
+  const { student, assignmentId } = await createHomework([DIALOGUE]);
+  await allowMicrophone(page);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp({ user: student, path: `/assignments/${assignmentId}` });
+
+  await page.getByRole('button', { name: 'Speak your reply' }).click();
+
+  await expect(page.getByRole('log')).toBeInViewport({ ratio: 1 });
+});

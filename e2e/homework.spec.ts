@@ -106,3 +106,30 @@ test('chips are placed and reordered by dragging', async ({ openApp }) => {
   await pressButtons(page, 'Check');
   await expect(page.getByText('Correct!')).toBeVisible();
 });
+
+test('going back from Ask why returns to the same feedback', async ({ openApp }) => {
+  const { student, assignmentId } = await createHomework([CHOICE, CHOICE]);
+  const page = await openApp({ user: student, path: `/assignments/${assignmentId}` });
+  await answerOption(page, 'I want a cup of tea', 'Ask why');
+  await expect(page.getByText('My answer: I want a cup of tea')).toBeVisible();
+
+  await pressButtons(page, 'Back');
+
+  await expect(page.getByText('Not quite')).toBeVisible();
+});
+
+test('the feedback leaves the chosen answer in view on a small phone', async ({
+  page,
+  openApp,
+}) => {
+  const { student, assignmentId } = await createHomework([CHOICE]);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp({ user: student, path: `/assignments/${assignmentId}` });
+  const option = page.getByRole('radio', { name: /I have a cup of coffee/ });
+
+  await option.click();
+  await pressButtons(page, 'Check');
+
+  await expect(page.getByText('Not quite')).toBeVisible();
+  await expect(option).toBeInViewport({ ratio: 1 });
+});

@@ -4,29 +4,29 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSoundLabel } from '@/components/practice/use-sound-label';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/row';
 import { ScoreRing } from '@/components/ui/score-ring';
 import { Sparkline } from '@/components/ui/sparkline';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import type { Schemas } from '@/services/api/client';
 
 function PractiseButton({ sounds }: { sounds: Schemas['PracticeSound'][] }) {
   const { t } = useTranslation('cards');
   const navigation = useNavigation();
   const title = t('profile.drillTitle', { sounds: sounds.map(useSoundLabel()).join(' / ') });
+  const startDrill = () =>
+    navigation.navigate('StartPractice', { mode: 'speaking', speakingMode: 'word', sounds, title });
+
+  if (useIsNarrow())
+    return <IconButton variant="raised" icon="mic" label={title} onPress={startDrill} />;
   return (
     <Button
       variant="secondary"
       size="small"
       label={t('profile.practise')}
       accessibilityLabel={title}
-      onPress={() =>
-        navigation.navigate('StartPractice', {
-          mode: 'speaking',
-          speakingMode: 'word',
-          sounds,
-          title,
-        })
-      }
+      onPress={startDrill}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { Exercise } from './types';
 
 import { AnnotatedText, type AnnotatedTextProps } from '@/components/chinese/annotated-text';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow, useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import { containsHan } from '@/utils/annotated-layout';
 import { countCodePoints } from '@/utils/text';
 
@@ -15,10 +15,10 @@ const SIZES = {
   body: { size: 20, variant: 'bodyStrong' },
 } as const satisfies Record<string, Partial<AnnotatedTextProps>>;
 
-/** Sizes that keep a short sentence, or four word chips, on one narrow line. */
+/** Smaller Chinese for a narrow line, which leaves more of the answers in view. */
 const NARROW_SIZES: Partial<Record<keyof typeof SIZES, number>> = {
   prompt: 21,
-  sentence: 24,
+  sentence: 26,
   tile: 22,
 };
 
@@ -47,10 +47,12 @@ export function ExerciseText({
   const { annotations, hidePinyin, disableLookup } = exercise;
   const sizeName = size === 'tile' && hasLongTiles(exercise) ? 'longTile' : size;
   const narrowSize = useIsNarrow() ? NARROW_SIZES[sizeName] : undefined;
+  const hasSmallLatin = useIsVeryNarrow() && size === 'tile';
   return (
     <AnnotatedText
       {...SIZES[sizeName]}
       size={narrowSize ?? SIZES[sizeName].size}
+      {...(hasSmallLatin && { variant: 'captionStrong' })}
       {...props}
       words={Object.hasOwn(annotations, props.text) ? annotations[props.text] : undefined}
       showPinyin={hidePinyin ? false : undefined}

@@ -4,6 +4,8 @@ import { resources } from '@/locales/resources';
 
 /** react-native-web marks each Text with `dir="auto"`. */
 const TEXT_SELECTOR = '[dir=auto]';
+/** Holds study material, which can have any word and differs from run to run. */
+const ANNOTATED_TEXT_SELECTOR = '[role=group][dir=ltr]';
 
 /**
  * Lists the text and controls that cross the edge of the viewport or of a box drawn around them.
@@ -67,23 +69,25 @@ function listTruncatedTexts(page: Page): Promise<string[]> {
 
 /** Lists the words that break across two lines, in the scripts that break only between words. */
 function listBrokenWords(page: Page): Promise<string[]> {
-  return page.locator(TEXT_SELECTOR).evaluateAll((elements) => {
-    const WORD = /[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Arabic}]{2,}/gu;
-    const EMAIL = /\S+@\S+/g;
-    const blankOut = (text: string) => ' '.repeat(text.length);
-    const range = document.createRange();
-    const nodes = elements.flatMap((element) => [...element.childNodes]);
-    return nodes.flatMap((node) =>
-      [...(node.nodeValue ?? '').replace(EMAIL, blankOut).matchAll(WORD)].flatMap(
-        ({ 0: word, index }) => {
-          range.setStart(node, index);
-          range.setEnd(node, index + word.length);
-          const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
-          return lineTops.size > 1 ? [word] : [];
-        },
-      ),
-    );
-  });
+  return page
+    .locator(`${TEXT_SELECTOR}:not(${ANNOTATED_TEXT_SELECTOR} *)`)
+    .evaluateAll((elements) => {
+      const WORD = /[\p{Script=Latin}\p{Script=Cyrillic}\p{Script=Arabic}]{2,}/gu;
+      const EMAIL = /\S+@\S+/g;
+      const blankOut = (text: string) => ' '.repeat(text.length);
+      const range = document.createRange();
+      const nodes = elements.flatMap((element) => [...element.childNodes]);
+      return nodes.flatMap((node) =>
+        [...(node.nodeValue ?? '').replace(EMAIL, blankOut).matchAll(WORD)].flatMap(
+          ({ 0: word, index }) => {
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            const lineTops = new Set([...range.getClientRects()].map(({ top }) => top));
+            return lineTops.size > 1 ? [word] : [];
+          },
+        ),
+      );
+    });
 }
 
 /**
