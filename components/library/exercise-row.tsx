@@ -7,6 +7,7 @@ import { IllustrationTile } from '@/components/ui/illustration';
 import { RaisedPressable, type RaisedPressableProps } from '@/components/ui/raised-pressable';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-display';
 import type { Schemas } from '@/services/api/client';
 import { getExerciseHeadline } from '@/utils/exercise-content';
 
@@ -31,6 +32,7 @@ export function ExerciseRow({ exercise, number, accessory, ...pressableProps }: 
           ?.map((option, index) => (index === answer?.optionIndex ? `✓ ${option}` : option))
           .join('  ·  ')
       : `✓ ${t(answer.value ? 'trueFalse.true' : 'trueFalse.false')}`;
+  const lineCount = Math.max(2, Math.round(2 * useFontScale()));
   const details = [prompt !== headline && prompt, number !== undefined && answerText];
 
   return (
@@ -41,11 +43,11 @@ export function ExerciseRow({ exercise, number, accessory, ...pressableProps }: 
           <Text variant="captionStrong" color="textSecondary">
             {[...new Set([number, typeName, skillName])].filter(Boolean).join(' · ')}
           </Text>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={lineCount}>
             {headline}
           </Text>
           {details.filter(Boolean).map((detail, index) => (
-            <Text key={index} color="textSecondary" numberOfLines={2}>
+            <Text key={index} color="textSecondary" numberOfLines={lineCount}>
               {detail}
             </Text>
           ))}

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/use-formatters';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import { isMarking, useRetryMarking } from '@/hooks/use-submission';
 import type { Schemas } from '@/services/api/client';
 
@@ -40,6 +41,7 @@ function MarkingNotice({ submission }: Pick<ReviewHeaderProps, 'submission'>) {
 export function ReviewHeader({ submission, studentName }: ReviewHeaderProps) {
   const { t } = useTranslation('submissions');
   const { formatDateTime } = useFormatters();
+  const isStacked = useIsVeryNarrow();
   const { submittedAt = submission.startedAt, finishedAt, attemptNumber } = submission;
   const wasDelayed =
     finishedAt !== undefined &&
@@ -53,9 +55,9 @@ export function ReviewHeader({ submission, studentName }: ReviewHeaderProps) {
 
   return (
     <>
-      <View style={styles.student}>
-        <Avatar name={studentName} />
-        <View style={styles.texts}>
+      <View style={isStacked ? styles.stack : styles.student}>
+        {!isStacked && <Avatar name={studentName} />}
+        <View style={!isStacked && styles.texts}>
           <Text variant="rowTitle" role="heading">
             {studentName}
           </Text>
@@ -75,6 +77,7 @@ export function ReviewHeader({ submission, studentName }: ReviewHeaderProps) {
 
 const styles = StyleSheet.create({
   student: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  stack: { alignItems: 'flex-start', gap: spacing.xs },
   texts: { flex: 1 },
   badges: { alignItems: 'flex-end', gap: spacing.xs },
 });

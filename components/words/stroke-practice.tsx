@@ -115,8 +115,8 @@ export function StrokePractice({ character, strokes }: StrokePracticeProps) {
       </Text>
       {isShort ? (
         <View style={styles.compactActions}>
-          <IconButton variant="raised" size={54} {...watchProps} />
-          <Button style={styles.fill} {...traceProps} />
+          <IconButton variant="raised" {...watchProps} />
+          <Button size="small" style={styles.fill} {...traceProps} />
         </View>
       ) : (
         <ButtonRow>
@@ -130,6 +130,6 @@ export function StrokePractice({ character, strokes }: StrokePracticeProps) {
 
 const styles = StyleSheet.create({
   canvas: { width: CANVAS_SIZE, height: CANVAS_SIZE, alignSelf: 'center' },
-  compactActions: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  compactActions: { flexDirection: 'row', alignItems: 'stretch', gap: spacing.md },
   fill: { flex: 1 },
 });
