@@ -64,7 +64,7 @@ func scanHomeworkRows(query *gorm.DB) ([]homeworkRow, error) {
 	if err != nil {
 		return nil, err
 	}
-	defer result.Close()
+	defer func() { _ = result.Close() }()
 	var (
 		row     homeworkRow
 		attempt nullableAttempt
