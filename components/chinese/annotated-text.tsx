@@ -43,7 +43,7 @@ export interface AnnotatedTextProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const GROUPS_PER_FRAME = 150;
+const GROUPS_PER_FRAME = 30;
 const MAX_LOOKUP_ACTIONS = 40;
 const LINE_HEIGHT_RATIO = 1.35;
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
