@@ -7,6 +7,7 @@ import { VerdictIcon } from './option-tile';
 import { RaisedPressable } from '@/components/ui/raised-pressable';
 import { Text } from '@/components/ui/text';
 import { radius, spacing } from '@/constants/theme';
+import { useIsVeryNarrow } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 
 interface MatchTileProps {
@@ -30,6 +31,7 @@ export function MatchTile(props: MatchTileProps) {
   const { label, pairNumber, isActive, isCorrect } = props;
   const { t } = useTranslation('exercise');
   const { colors } = useTheme();
+  const isVeryNarrow = useIsVeryNarrow();
   const isChecked = isCorrect !== undefined;
   const answer = pairNumber ? t('match.paired', { tile: label, number: pairNumber }) : label;
 
@@ -44,7 +46,7 @@ export function MatchTile(props: MatchTileProps) {
       isDimmed={false}
       onPress={props.onPress}
       style={styles.tile}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isVeryNarrow && styles.belowBadges]}
     >
       {props.children}
       {pairNumber !== undefined && (
@@ -73,6 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  belowBadges: { paddingTop: spacing.xxl, paddingHorizontal: spacing.xs },
   number: {
     position: 'absolute',
     top: 6,

@@ -130,6 +130,6 @@ export function StrokePractice({ character, strokes }: StrokePracticeProps) {
 
 const styles = StyleSheet.create({
   canvas: { width: CANVAS_SIZE, height: CANVAS_SIZE, alignSelf: 'center' },
-  compactActions: { flexDirection: 'row', alignItems: 'stretch', gap: spacing.md },
+  compactActions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
 });
