@@ -13,15 +13,20 @@ function collectJapaneseRuns(): Set<string> {
   return new Set(listHanRuns(resources.ja).filter((run) => !chineseExamples.has(run)));
 }
 
+/** What stands between the digits of a Japanese date, such as 1月12日(火) or 1月12日火曜日. */
+const DATE_RUN = /^[年月日火水木金土曜]+$/;
+
 let japaneseRuns: Set<string> | undefined;
 
 /**
  * Splits `text` as `splitScriptRuns` does, except that Japanese interface strings without kana,
- * such as 写真, are not Chinese runs. A single character is always study material.
+ * such as 写真, and dates are not Chinese runs. A single character is always study material.
  */
 export function splitDisplayRuns(text: string, language: Language): ScriptRun[] {
   const runs = splitScriptRuns(text);
   if (language !== 'ja' || text.length === 1) return runs;
   const interfaceRuns = (japaneseRuns ??= collectJapaneseRuns());
-  return runs.map((run) => (interfaceRuns.has(run.text) ? { ...run, isChinese: false } : run));
+  const hasDate = /\d[年月]/.test(text);
+  const isJapanese = (run: string) => interfaceRuns.has(run) || (hasDate && DATE_RUN.test(run));
+  return runs.map((run) => (isJapanese(run.text) ? { ...run, isChinese: false } : run));
 }
