@@ -19,7 +19,7 @@ export interface Permissions {
   openSettings(): Promise<void>;
 }
 
-/** A mono WAV file in temporary storage: 16 kHz, unless the hardware only offers another rate. */
+/** A mono WAV file: 16 kHz, unless the hardware only offers another rate. */
 export interface Recording {
   uri: string;
   durationMs: number;

@@ -25,3 +25,9 @@ it('rejects when no Chinese voice is installed', async () => {
   installVoice('en-US');
   await expect(voice.speak('茶').finished).rejects.toThrow('No Chinese voice');
 });
+
+it('speaks when the engine cannot list its voices', async () => {
+  jest.mocked(Speech.getAvailableVoicesAsync).mockRejectedValue(new Error('Unable to get voices'));
+  await voice.speak('咖啡').finished;
+  expect(Speech.speak).toHaveBeenCalledWith('咖啡', expect.anything());
+});

@@ -13,8 +13,8 @@ export const voice: Voice = {
   speak: (text, { rate = 1 } = {}) =>
     createPlayback(async ({ signal, finish, fail }) => {
       // Without a Chinese voice, Android silently falls back to the default language. Some engines
-      // list no voices at all and still speak Chinese.
-      const voices = await Speech.getAvailableVoicesAsync();
+      // list no voices, or fail to, and still speak Chinese.
+      const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
       const hasChinese = voices.some(({ language }) => CHINESE_LANGUAGE_PATTERN.test(language));
       if (voices.length > 0 && !hasChinese) throw new Error('No Chinese voice is installed');
 
