@@ -1,6 +1,7 @@
-import { useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
+import { FooterScrollLock } from '@/components/ui/footer-content';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { DISABLED_OPACITY, edgeHeights, OUTLINE_WIDTH, radius } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
@@ -93,6 +94,8 @@ export function TapRecordButton(props: RecordButtonProps) {
 export function HoldRecordButton(props: HoldButtonProps) {
   const { label, disabled, isRecording, onHoldStart, onCancelRangeChange, onHoldEnd } = props;
   const originRef = useRef({ pageX: 0, pageY: 0, timestamp: 0 });
+  const setScrollLock = use(FooterScrollLock);
+  useEffect(() => () => setScrollLock(false), [setScrollLock]);
 
   function isInCancelRange({ nativeEvent }: GestureResponderEvent) {
     const { pageX, pageY } = originRef.current;
@@ -101,13 +104,19 @@ export function HoldRecordButton(props: HoldButtonProps) {
 
   function handleGrant({ nativeEvent: { pageX, pageY, timestamp } }: GestureResponderEvent) {
     originRef.current = { pageX, pageY, timestamp };
+    setScrollLock(true);
     onHoldStart();
   }
 
+  function endHold(outcome: HoldOutcome) {
+    setScrollLock(false);
+    onHoldEnd(outcome);
+  }
+
   function handleRelease(event: GestureResponderEvent) {
-    if (isInCancelRange(event)) return onHoldEnd('cancelled');
+    if (isInCancelRange(event)) return endHold('cancelled');
     const heldMs = event.nativeEvent.timestamp - originRef.current.timestamp;
-    onHoldEnd(heldMs < MIN_HOLD_MS ? 'tapped' : 'released');
+    endHold(heldMs < MIN_HOLD_MS ? 'tapped' : 'released');
   }
 
   return (
@@ -124,7 +133,7 @@ export function HoldRecordButton(props: HoldButtonProps) {
       onResponderMove={(event) => onCancelRangeChange(isInCancelRange(event))}
       onResponderRelease={handleRelease}
       // The system took the touch, so the recording goes on until the next tap.
-      onResponderTerminate={() => onHoldEnd('tapped')}
+      onResponderTerminate={() => endHold('tapped')}
       style={getTargetStyle(props)}
     >
       <RecordFace {...props} isDown={isRecording} />

@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { RecordControl } from './record-control';
 
+import { FooterScrollLock } from '@/components/ui/footer-content';
 import { createFakeDevice, FAKE_RECORDING_URI } from '@/test/fake-device';
 import { recordFor, startRecording } from '@/test/record-actions';
 import { renderWithProviders } from '@/test/render';
@@ -98,6 +99,20 @@ describe('hold mode', () => {
     await touchButton('responderGrant');
     await touchButton('responderRelease', { timestamp: 100 });
     expect(device.recorder.isRecording()).toBe(true);
+  });
+
+  it('locks the footer’s scrolling for as long as it is held', async () => {
+    const setScrollLock = jest.fn();
+    await renderWithProviders(
+      <FooterScrollLock value={setScrollLock}>
+        <RecordControl mode="hold" onRecorded={jest.fn()} />
+      </FooterScrollLock>,
+    );
+    await touchButton('responderGrant');
+    expect(setScrollLock).toHaveBeenLastCalledWith(true);
+
+    await touchButton('responderRelease', { timestamp: 100 });
+    expect(setScrollLock).toHaveBeenLastCalledWith(false);
   });
 
   it('starts on a screen reader’s activation', async () => {

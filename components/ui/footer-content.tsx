@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { createContext, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { useFontScale } from '@/hooks/use-display';
@@ -6,17 +6,21 @@ import { useTheme } from '@/hooks/use-theme';
 
 const MAX_HEIGHT_RATIO = 0.5;
 
+/** Lets a control that tracks a slide lock the footer, whose native scrolling would take the touch. */
+export const FooterScrollLock = createContext<(isLocked: boolean) => void>(() => undefined);
+
 /** Under enlarged text a footer could fill the screen, so it scrolls, starting at its button. */
 export function FooterContent(props: ViewProps) {
   const { colors } = useTheme();
   const scrollRef = useRef<ScrollView>(null);
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const isEnlarged = useFontScale() > 1;
+  const [isLocked, setIsLocked] = useState(false);
   // The scroll view is always there, so that a change of text size keeps a recording's state.
   return (
     <ScrollView
       ref={scrollRef}
-      scrollEnabled={isEnlarged}
+      scrollEnabled={isEnlarged && !isLocked}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={() => isEnlarged && scrollRef.current?.scrollToEnd({ animated: false })}
@@ -25,7 +29,9 @@ export function FooterContent(props: ViewProps) {
         isEnlarged && [styles.divided, { maxHeight, borderColor: colors.divider }],
       ]}
     >
-      <View {...props} />
+      <FooterScrollLock value={setIsLocked}>
+        <View {...props} />
+      </FooterScrollLock>
     </ScrollView>
   );
 }
