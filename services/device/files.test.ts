@@ -1,6 +1,10 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import { files } from './files';
+
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
 
 const MEDIA_URL = 'https://api.example.com/media/a.wav';
 
@@ -42,4 +46,17 @@ it('does not cache a partial download', async () => {
 
 it('refuses to upload a file that the system has deleted', async () => {
   await expect(files.getUploadPart('file:///cache/missing.wav')).rejects.toThrow('does not exist');
+});
+
+it('removes temporary files when it clears the cache', async () => {
+  const uri = await files.writeTemporary('export.zip', 'archive');
+  await files.clearCache();
+  expect(new File(uri).exists).toBe(false);
+});
+
+it('keeps the app’s own assets when it clears the cache', async () => {
+  const iconFont = new File(Paths.cache, 'ExponentAsset-1.ttf');
+  iconFont.write('font');
+  await files.clearCache();
+  expect(iconFont.exists).toBe(true);
 });

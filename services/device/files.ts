@@ -6,6 +6,8 @@ import { getDownloadName, sanitizeFileName } from './file-names';
 import type { FileStore } from './types';
 
 const RECORDING_DIRECTORY = 'recordings';
+/** expo-asset keeps the app's own assets, such as the icon font, in the cache under this prefix. */
+const ASSET_PREFIX = 'ExponentAsset-';
 
 function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -87,7 +89,7 @@ export const files: FileStore = {
 
   // The camera, the pickers and the image scaler each have a directory of their own in the cache.
   async clearCache() {
-    deleteEntries(Paths.cache.list());
+    deleteEntries(Paths.cache.list().filter((entry) => !entry.name.startsWith(ASSET_PREFIX)));
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 
