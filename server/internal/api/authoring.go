@@ -8,6 +8,7 @@ import (
 	"golang.org/x/sync/semaphore"
 
 	"tongzhuo/server/internal/authoring"
+	"tongzhuo/server/internal/contract"
 )
 
 // wordListSlot admits one file at a time, since a workbook's size says little about the work of reading it.
@@ -25,15 +26,20 @@ func (s *Server) parseWordListFile(c *gin.Context) error {
 	if err != nil {
 		return err
 	}
-	if err := wordListSlot.Acquire(c.Request.Context(), 1); err != nil {
-		return err
-	}
-	defer wordListSlot.Release(1)
-	list, err := authoring.ParseWordListFile(data, c.Query("encoding"), c.Query("sheet"), c.QueryArray("roles"))
+	list, err := parseWordListInSlot(c, data)
 	if err != nil {
 		return err
 	}
 	return writeJSON(c, http.StatusOK, list)
+}
+
+// parseWordListInSlot releases wordListSlot before the response is written, so that a slow client holds up nobody.
+func parseWordListInSlot(c *gin.Context, data []byte) (contract.WordList, error) {
+	if err := wordListSlot.Acquire(c.Request.Context(), 1); err != nil {
+		return contract.WordList{}, err
+	}
+	defer wordListSlot.Release(1)
+	return authoring.ParseWordListFile(data, c.Query("encoding"), c.Query("sheet"), c.QueryArray("roles"))
 }
 
 // CreateWordDraft serves POST /classes/{id}/word-drafts.
