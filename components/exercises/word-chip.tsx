@@ -28,9 +28,16 @@ interface WordChipProps {
   children: ReactNode;
 }
 
+function measureTranslation(origin: Point, touch: { absoluteX: number; absoluteY: number }): Point {
+  'worklet';
+  return { x: touch.absoluteX - origin.x, y: touch.absoluteY - origin.y };
+}
+
 export function WordChip({ ref, isLocked, isDragged, ...props }: WordChipProps) {
   const offset = useSharedValue({ x: 0, y: 0 });
   const scale = useSharedValue(1);
+  // The gesture's own translation omits the movement before it activates, much of a fast drag.
+  const origin = useSharedValue({ x: 0, y: 0 });
   // A pointer that ends a drag over the chip also produces a press in a browser.
   const hasDragged = useSharedValue(false);
 
@@ -43,16 +50,18 @@ export function WordChip({ ref, isLocked, isDragged, ...props }: WordChipProps) 
   const pan = Gesture.Pan()
     .enabled(!isLocked)
     .minDistance(DRAG_START_DISTANCE)
-    .onBegin(() => hasDragged.set(false))
+    .onBegin((event) => {
+      origin.set({ x: event.absoluteX, y: event.absoluteY });
+      hasDragged.set(false);
+    })
     .onStart(() => {
       scale.set(withTiming(LIFTED_SCALE, { duration: durations.fast }));
       hasDragged.set(true);
       scheduleOnRN(startDrag);
     })
-    .onUpdate((event) => offset.set({ x: event.translationX, y: event.translationY }))
+    .onUpdate((event) => offset.set(measureTranslation(origin.get(), event)))
     .onEnd((event, isCompleted) => {
-      const translation = { x: event.translationX, y: event.translationY };
-      scheduleOnRN(onDragEnd, isCompleted ? translation : null);
+      scheduleOnRN(onDragEnd, isCompleted ? measureTranslation(origin.get(), event) : null);
       scale.set(withTiming(1, { duration: durations.fast }));
       offset.set(withTiming({ x: 0, y: 0 }, { duration: durations.fast }));
     });
