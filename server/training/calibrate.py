@@ -1,6 +1,6 @@
 """Fits the regressions that turn evidence into scores, and writes each model's calibration.json.
 
-A fold's calibration never sees that fold's learners. Thresholds come from the calibration natives."""
+A fold's calibration never sees that fold's speakers. Thresholds come from the calibration natives."""
 
 import argparse
 import json
@@ -16,15 +16,18 @@ THRESHOLD_LOGIT = np.log(60 / 40)
 ERROR_TARGETS = (0.0, 0.3, 0.8, 1.0)  # By the number of experts who marked an error.
 SUBSTITUTION_KINDS = {"tone": "wrongTone", "initial": "wrongInitial", "final": None}
 # The share of native syllables that each score may mark, in quiet.
-SENTENCE_FALSE_ALARM_RATES = {"tone": 0.02, "unit": 0.018}
-WORD_FALSE_ALARM_RATES = {"tone": 0.028, "initial": 0.012, "final": 0.004}
+SENTENCE_FALSE_ALARM_RATES = {"tone": 0.018, "unit": 0.015}
+WORD_FINAL_FALSE_ALARM_RATE = 0.004
+# The share of substitutions in a word that each score must mark. Substitutions outnumber the
+# natives' false alarms many times over, so they give a threshold that carries over to new speakers.
+WORD_DETECTION_RATES = {"tone": 0.96, "initial": 0.83}
 # In a word, a neutral tone is marked only this much further on than a full tone.
 NEUTRAL_TONE_ALLOWANCE = 4.0
 MISMATCH_FEATURES = ("fit", "initialMargin", "finalMargin", "replacedShare")
 # Rejecting a learner who read the right text is the worse mistake, so these are lenient.
 SENTENCE_MISS_RATE, WORD_MISS_RATE = 0.01, 0.1
 RATING_FEATURES = {
-    "accuracy": ("toneShortfall", "initialShortfall", "finalShortfall", "worstToneError", "durationAndPauses"),
+    "accuracy": ("shortfall", "totalToneShortfall", "finalDuration"),
     "fluency": ("duration", "durationAndPauses", "pauseTime", "pauseRate", "wordBreakRate", "toneShortfall", "length"),
 }
 
@@ -85,6 +88,12 @@ def list_features(trials: list[dict], part: str) -> list[dict]:
     return [features for _, _, features in list_syllables(trials, part)]
 
 
+def list_substituted_features(trials: list[dict], part: str) -> list[dict]:
+    """Returns the features of the syllables whose part was replaced in the reference."""
+    syllables = list_syllables(select(trials, kind=SUBSTITUTION_KINDS[part]), part)
+    return [features for trial, row, features in syllables if row == trial["row"]]
+
+
 def fit_sentence_errors(trials: list[dict], part: str) -> Model:
     """Learns from the experts' labels, and from natives with and without a substitution in the reference."""
     examples = [
@@ -92,8 +101,7 @@ def fit_sentence_errors(trials: list[dict], part: str) -> Model:
         for trial, row, features in list_syllables(select(trials, set="ompal", kind="correct"), part)
     ]
     examples += [(features, 0, 0.2) for features in list_features(select(trials, set="common-voice", kind="correct"), part)]
-    substitutions = list_syllables(select(trials, set="common-voice", kind=SUBSTITUTION_KINDS[part]), part)
-    examples += [(features, 1, 0.1) for trial, row, features in substitutions if row == trial["row"]]
+    examples += [(features, 1, 0.1) for features in list_substituted_features(select(trials, set="common-voice"), part)]
     return fit_logistic(examples)
 
 
@@ -110,24 +118,30 @@ def calibrate_sentences(trials: list[dict]) -> dict[str, Model]:
 
 def calibrate_words(trials: list[dict]) -> dict[str, Model]:
     """There are too few isolated words to fit more than a threshold on each margin."""
-    natives = select(trials, set="commons-words", kind="correct", isNoisy=False)
+    words = select(trials, set="commons-words", isNoisy=False)
     models = {
         "tone": Model(0, {"margin": -1, "tone=5": -NEUTRAL_TONE_ALLOWANCE}),
         "initial": Model(0, {"confusionMargin": -2.5}),
         "final": Model(0, {"frameMargin": -2.5}),
     }
-    return {
-        part: model.convert_to_score(np.quantile(model.predict(list_features(natives, part)), 1 - WORD_FALSE_ALARM_RATES[part]), 0.7)
-        for part, model in models.items()
+    thresholds = {
+        part: np.quantile(models[part].predict(list_substituted_features(words, part)), 1 - rate)
+        for part, rate in WORD_DETECTION_RATES.items()
     }
+    final_errors = models["final"].predict(list_features(select(words, kind="correct"), "final"))
+    thresholds["final"] = np.quantile(final_errors, 1 - WORD_FINAL_FALSE_ALARM_RATE)
+    return {part: model.convert_to_score(thresholds[part], 0.7) for part, model in models.items()}
 
 
 def describe_sentence(trial: dict, score_models: dict[str, Model]) -> dict[str, float]:
     """Returns the features of speech.rateSentence."""
-    features = dict(trial["evidence"]["utterance"])
+    features, errors = dict(trial["evidence"]["utterance"]), {}
     for part, model in score_models.items():
-        shortfalls = 1 / (1 + np.exp(model.predict(list_features([trial], part))))
-        features[f"{part}Shortfall"] = np.sqrt(shortfalls.mean()) if len(shortfalls) else 0
+        logits = model.predict(list_features([trial], part))
+        errors[part] = np.mean(1 / (1 + np.exp(logits))) if len(logits) else 0
+    features["shortfall"] = np.sqrt(errors["tone"] + (errors["initial"] + errors["final"]) / 2)
+    features["toneShortfall"] = np.sqrt(errors["tone"])
+    features["totalToneShortfall"] = np.sqrt(errors["tone"] * np.exp(features["length"]))
     return features
 
 

@@ -1,48 +1,66 @@
-"""Trains the tone network. For each syllable it gives five logits for the tone that was spoken,
-and five for an expert marking it wrong if that tone was expected."""
+"""Trains the tone networks on natives, then adapts a copy of each to the learners outside each fold."""
 
 import argparse
 import copy
 import logging
+from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
 import torch
 from torch import nn
 
-from tones import INPUT_COUNT, NO_VOTES, TONE_COUNT, VARIANT_COUNT, Sequence, build_batch, cut_word, load_sequences
-from weights import export_convolution, write_tensors
+from tone_networks import FrameNetwork, SyllableNetwork, ToneNetwork, average_groups
+from tone_syllables import cut_word
+from tones import NO_VOTES, TONE_COUNT, VARIANT_COUNT, Sequence, load_sequences
 
-# One network per seed. Inference averages their outputs.
+# One network of each kind per seed. Inference averages their outputs.
 SEEDS = (1, 2, 3)
 FOLD_COUNT = 4
-CHANNEL_COUNT = 128
-KERNEL_SIZES = (1, 3, 1, 3, 1)
-NATIVE_STEP_COUNT = 5000
-ADAPTATION_STEP_COUNT = 450
-NATIVE_MIXTURE = {"sentence": 20, "word": 30, "syllable": 24, "cut": 30}
-ADAPTATION_MIXTURE = NATIVE_MIXTURE | {"sentence": 14, "learner": 20}
 # The probability of an error, by the number of experts who marked one.
 ERROR_TARGETS = torch.tensor([0.0, 0.3, 0.8, 1.0])
+# The experts' rating of a sentence is about this intercept less this slope times the root of its tone error rate.
+RATING_INTERCEPT, RATING_SLOPE = 5.15, 3.0
 
 
-class ToneNetwork(nn.Module):
-    def __init__(self):
-        super().__init__()
-        self.stem = nn.Conv1d(INPUT_COUNT, CHANNEL_COUNT, 1)
-        self.blocks = nn.ModuleList(nn.Conv1d(CHANNEL_COUNT, CHANNEL_COUNT, size, padding="same") for size in KERNEL_SIZES)
-        self.output = nn.Conv1d(CHANNEL_COUNT, 2 * TONE_COUNT, 1)
-        self.dropout = nn.Dropout(0.1)
-
-    def forward(self, inputs: torch.Tensor, is_syllable: torch.Tensor) -> torch.Tensor:
-        """Rows that are not syllables stay zero, like the padding that inference adds."""
-        hidden = self.stem(inputs.T).relu() * is_syllable
-        for block in self.blocks:
-            hidden = hidden + block(hidden).relu() * is_syllable
-        return self.output(self.dropout(hidden)).T
+@dataclass
+class Phase:
+    mixture: dict[str, int]  # Sequences per batch, by pool.
+    step_count: int
+    learning_rate: float
+    input_noise: float
+    dropout_rate: float
+    rating_weight: float = 0
 
 
-def compute_loss(outputs: torch.Tensor, spoken_tones: torch.Tensor, votes: torch.Tensor) -> torch.Tensor:
+@dataclass
+class Recipe:
+    network_class: type[ToneNetwork]
+    native: Phase
+    # The learners are few, so this phase needs strong regularization.
+    adaptation: Phase
+
+
+RECIPES = {
+    "syllable": Recipe(
+        SyllableNetwork,
+        Phase({"sentence": 20, "word": 30, "syllable": 24, "cut": 30}, 5000, 3e-3, 0.1, 0.1),
+        Phase({"sentence": 12, "word": 20, "syllable": 16, "cut": 16, "learner": 24}, 900, 1.2e-3, 0.3, 0.3, 1),
+    ),
+    "frame": Recipe(
+        FrameNetwork,
+        Phase({"sentence": 10, "word": 8, "syllable": 6}, 5500, 3e-3, 0.15, 0.1),
+        Phase({"sentence": 4, "word": 5, "syllable": 4, "learner": 12}, 800, 1.5e-3, 0.25, 0.2, 2),
+    ),
+}
+
+
+def select_error_logits(outputs: torch.Tensor, spoken_tones: torch.Tensor) -> torch.Tensor:
+    """Returns each syllable's logit of an error, for the correct tone that suits it best."""
+    return outputs[:, TONE_COUNT:].masked_fill(~spoken_tones, 1e4).amin(1)
+
+
+def compute_syllable_loss(outputs: torch.Tensor, spoken_tones: torch.Tensor, votes: torch.Tensor) -> torch.Tensor:
     log_probabilities, error_logits = outputs[:, :TONE_COUNT].log_softmax(1), outputs[:, TONE_COUNT:]
     is_native, errors = votes == NO_VOTES, ERROR_TARGETS[votes.clamp(min=0)]
     log_accepted = log_probabilities.masked_fill(~spoken_tones, -1e4).logsumexp(1)
@@ -52,31 +70,41 @@ def compute_loss(outputs: torch.Tensor, spoken_tones: torch.Tensor, votes: torch
     tone_loss = tone_loss * torch.where(is_native, 1.0, 0.3)
 
     binary_loss = nn.functional.binary_cross_entropy_with_logits
-    accepted_logits = error_logits.masked_fill(~spoken_tones, 1e4).amin(1)
-    expert_loss = binary_loss(accepted_logits, errors, reduction="none") * torch.where(is_native, 0.2, 6.0)
+    expert_loss = binary_loss(select_error_logits(outputs, spoken_tones), errors, reduction="none") * torch.where(is_native, 0.2, 6.0)
     other_losses = binary_loss(error_logits, torch.ones_like(error_logits), reduction="none") * ~spoken_tones
     return (tone_loss + expert_loss + 0.02 * (votes <= 0) * other_losses.sum(1)).mean()
 
 
-def train(network: ToneNetwork, pools: dict, mixture: dict[str, int], step_count: int, learning_rate: float, seed: int) -> None:
-    random = np.random.default_rng([seed, step_count])
+def compute_rating_loss(error_logits: torch.Tensor, sequences: list[Sequence]) -> torch.Tensor:
+    """Holds the mean error of each learner's sentence to the experts' rating of it."""
+    owners = torch.repeat_interleave(torch.tensor([len(sequence.votes) for sequence in sequences]))
+    error_rates = average_groups(error_logits.sigmoid()[:, None], owners, len(sequences))[:, 0]
+    indexes = [index for index, sequence in enumerate(sequences) if sequence.clip["split"] == "learner"]
+    ratings = torch.tensor([float(sequences[index].clip["columns"]["accuracy"]) for index in indexes])
+    return nn.functional.mse_loss(RATING_INTERCEPT - RATING_SLOPE * error_rates[indexes].sqrt(), ratings)
+
+
+def train(network: ToneNetwork, pools: dict[str, list[Sequence]], phase: Phase, seed: int) -> None:
+    random = np.random.default_rng([seed, phase.step_count])
     torch.manual_seed(seed)
-    optimizer = torch.optim.AdamW(network.parameters(), learning_rate, weight_decay=0.1, fused=True)
-    schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, learning_rate, step_count, pct_start=0.05)
-    network.train()
-    for _ in range(step_count):
+    optimizer = torch.optim.AdamW(network.parameters(), phase.learning_rate, weight_decay=0.1, fused=True)
+    schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, phase.learning_rate, phase.step_count, pct_start=0.05)
+    network.input_noise, network.dropout_rate = phase.input_noise, phase.dropout_rate
+    for _ in range(phase.step_count):
         sequences = []
-        for name, count in mixture.items():
+        for name, count in phase.mixture.items():
             drawn = [pools[name][index] for index in random.integers(len(pools[name]), size=count)]
             sequences += [cut_word(sentence, random) for sentence in drawn] if name == "cut" else drawn
-        inputs, spoken_tones, votes = build_batch(sequences, random)
-        is_syllable = spoken_tones.any(1)
-        loss = compute_loss(network(inputs, is_syllable)[is_syllable], spoken_tones[is_syllable], votes[is_syllable])
+        outputs = network(sequences, random)
+        spoken_tones = torch.from_numpy(np.concatenate([sequence.spoken_tones for sequence in sequences]))
+        votes = torch.from_numpy(np.concatenate([sequence.votes for sequence in sequences]))
+        loss = compute_syllable_loss(outputs, spoken_tones, votes)
+        if phase.rating_weight:
+            loss = loss + phase.rating_weight * compute_rating_loss(select_error_logits(outputs, spoken_tones), sequences)
         optimizer.zero_grad()
         loss.backward()
         optimizer.step()
         schedule.step()
-    logging.info("trained for %d steps", step_count)
 
 
 def build_native_pools(sequences: list[Sequence]) -> dict[str, list[Sequence]]:
@@ -86,30 +114,23 @@ def build_native_pools(sequences: list[Sequence]) -> dict[str, list[Sequence]]:
     return {
         "sentence": sentences,
         "cut": sentences,
-        "word": [sequence for sequence in isolated if len(sequence.inputs) > 1],
-        "syllable": [sequence for sequence in isolated if len(sequence.inputs) == 1],
+        "word": [sequence for sequence in isolated if len(sequence.syllables) > 1],
+        "syllable": [sequence for sequence in isolated if len(sequence.syllables) == 1],
     }
 
 
-def export(network: ToneNetwork, path: Path) -> None:
-    tensors = export_convolution("stem", network.stem) | export_convolution("output", network.output)
-    for index, block in enumerate(network.blocks):
-        tensors |= export_convolution(f"block{index}", block)
-    write_tensors(path, tensors)
-
-
-def train_member(work_directory: Path, sequences: list[Sequence], seed: int) -> None:
-    pools = build_native_pools(sequences)
+def train_member(work_directory: Path, sequences: list[Sequence], kind: str, seed: int) -> None:
+    recipe, pools, name = RECIPES[kind], build_native_pools(sequences), f"tone-{kind}-{seed}"
     torch.manual_seed(seed)
-    native_network = ToneNetwork()
-    train(native_network, pools, NATIVE_MIXTURE, NATIVE_STEP_COUNT, 3e-3, seed)
+    native_network = recipe.network_class()
+    train(native_network, pools, recipe.native, seed)
     for fold in [*range(FOLD_COUNT), None]:
         network = copy.deepcopy(native_network)
         learners = [item for item in sequences if item.clip["split"] == "learner" and item.clip["fold"] != fold]
-        train(network, pools | {"learner": learners}, ADAPTATION_MIXTURE, ADAPTATION_STEP_COUNT, 1.2e-3, seed)
-        model_directory = work_directory / "models" / ("final" if fold is None else f"fold-{fold}")
-        export(network, model_directory / f"tone-{seed}.bin")
-    torch.save(network.state_dict(), work_directory / f"tone-final-{seed}.pt")
+        train(network, pools | {"learner": learners}, recipe.adaptation, seed)
+        network.export(work_directory / "models" / ("final" if fold is None else f"fold-{fold}") / f"{name}.bin")
+    torch.save(network.state_dict(), work_directory / f"{name}.pt")
+    logging.info("trained %s", name)
 
 
 def main() -> None:
@@ -118,7 +139,8 @@ def main() -> None:
     work_directory = parser.parse_args().work_directory
     sequences = [sequence for variant in range(VARIANT_COUNT) for sequence in load_sequences(work_directory, variant)]
     for seed in SEEDS:
-        train_member(work_directory, sequences, seed)
+        for kind in RECIPES:
+            train_member(work_directory, sequences, kind, seed)
 
 
 if __name__ == "__main__":

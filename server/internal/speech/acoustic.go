@@ -2,6 +2,7 @@ package speech
 
 import (
 	"fmt"
+	"io/fs"
 	"slices"
 
 	"tongzhuo/server/internal/speech/dsp"
@@ -23,8 +24,8 @@ type acousticModel struct {
 	logPrior []float32
 }
 
-func parseAcousticModel(data []byte) (acousticModel, error) {
-	tensors, err := nn.ParseTensors(data)
+func loadAcousticModel(files fs.FS) (acousticModel, error) {
+	tensors, err := readTensors(files, "acoustic.bin")
 	if err != nil {
 		return acousticModel{}, err
 	}

@@ -1,6 +1,8 @@
 package speech
 
 import (
+	"encoding/json"
+	"io/fs"
 	"maps"
 	"math"
 	"slices"
@@ -52,4 +54,14 @@ type calibration struct {
 	// The mismatch models are positive when a recording is of another text.
 	SentenceMismatch linearModel `json:"sentenceMismatch"`
 	WordMismatch     linearModel `json:"wordMismatch"`
+}
+
+func loadCalibration(files fs.FS) (calibration, error) {
+	var loaded calibration
+	data, err := fs.ReadFile(files, "calibration.json")
+	if err != nil {
+		return loaded, err
+	}
+	err = json.Unmarshal(data, &loaded)
+	return loaded, err
 }

@@ -5,6 +5,8 @@ import (
 	"math"
 	"slices"
 
+	"gonum.org/v1/gonum/floats"
+
 	"tongzhuo/server/internal/chinese"
 	"tongzhuo/server/internal/speech/nn"
 	"tongzhuo/server/internal/speech/phoneme"
@@ -41,14 +43,21 @@ type Evidence struct {
 
 // CollectEvidence measures every spoken syllable and the utterance as a whole.
 func (m *Model) CollectEvidence(utterance *Utterance, profile PitchProfile) Evidence {
-	toneOutputs := m.inferTones(utterance.BuildToneInputs(profile))
+	toneOutputs := m.tone.infer(utterance.BuildToneInputs(profile))
 	syllables := make([]SyllableEvidence, len(utterance.spokenIndexes))
 	for row, index := range utterance.spokenIndexes {
 		syllables[row].measureTone(toneOutputs.GetRow(row), utterance.reference.syllables[index])
 		syllables[row].measureUnits(utterance, index)
 	}
 	summary := utterance.summarize(syllables)
-	for _, evidence := range syllables {
+	for row, evidence := range syllables {
+		// Experts tend to mark adjacent tones together.
+		if row > 0 {
+			evidence.Tone["previousError"] = applySigmoid(syllables[row-1].Tone["errorLogit"])
+		}
+		if row+1 < len(syllables) {
+			evidence.Tone["nextError"] = applySigmoid(syllables[row+1].Tone["errorLogit"])
+		}
 		// How the rest of the recording sounds tells a weak microphone from a wrong sound.
 		evidence.Tone["contextDoubt"] = summary["toneDoubt"]
 		evidence.Final["contextDoubt"], evidence.Final["contextFit"] = summary["finalDoubt"], summary["fit"]
@@ -105,6 +114,7 @@ func (e *SyllableEvidence) measureUnits(utterance *Utterance, index int) {
 	finalFit := measureFit(stateScores, position.finalStart, position.end, expected.listStates())
 	e.rivalFinal = phoneme.Final(rivalFinal)
 	e.Final = describeUnit(expected.final, finalMargin, finalFit, position.finalEnd-position.finalStart)
+	addConfusions(e.Final, expected.final, scores.finals[:])
 	if expected.initial == phoneme.NoInitial {
 		return
 	}
@@ -114,6 +124,7 @@ func (e *SyllableEvidence) measureUnits(utterance *Utterance, index int) {
 	initialFit := measureFit(stateScores, position.start, position.finalStart, expected.initial.ListStates())
 	e.rivalInitial = phoneme.Initial(rivalInitial)
 	e.Initial = describeUnit(expected.initial, initialMargin, initialFit, position.finalStart-position.start)
+	addConfusions(e.Initial, expected.initial, scores.initials[:])
 	e.Initial["confusionMargin"] = measureConfusionMargin(scores, expected.initial, position.finalStart-position.start)
 	e.Initial["otherMargin"], e.Final["otherMargin"] = e.Final["margin"], e.Initial["margin"]
 }
@@ -146,6 +157,19 @@ func describeUnit(unit fmt.Stringer, margin, fit float64, frameCount int) Featur
 	}
 }
 
+// addConfusions adds the probability of each likely rival, named after the pair of units, because
+// listeners mind some substitutions far more than others.
+func addConfusions[Unit phoneme.Initial | phoneme.Final](features Features, expected Unit, scores []float64) {
+	const temperature, minProbability, featureScale = 5, 0.03, 6
+	logits := floats.ScaleTo(make([]float64, len(scores)), 1.0/temperature, scores)
+	normalizer := floats.LogSumExp(logits)
+	for rival, logit := range logits {
+		if probability := math.Exp(logit - normalizer); probability > minProbability && Unit(rival) != expected {
+			features[fmt.Sprintf("confusion=%v>%v", expected, Unit(rival))] = featureScale * probability
+		}
+	}
+}
+
 // averageFeature returns the mean of the named feature over the syllables that have the part.
 func averageFeature(syllables []SyllableEvidence, name string, getPart func(SyllableEvidence) Features) float64 {
 	var values []float64
@@ -162,14 +186,14 @@ func (u *Utterance) summarize(syllables []SyllableEvidence) Features {
 	getTone := func(evidence SyllableEvidence) Features { return evidence.Tone }
 	getInitial := func(evidence SyllableEvidence) Features { return evidence.Initial }
 	getFinal := func(evidence SyllableEvidence) Features { return evidence.Final }
-	var toneErrors, fits []float64
-	for row, index := range u.spokenIndexes {
-		position := u.segments[index]
-		toneErrors = append(toneErrors, applySigmoid(syllables[row].Tone["errorLogit"]))
+	var fits, finalDurations []float64
+	for _, index := range u.spokenIndexes {
+		position, pitch := u.segments[index], u.pitches[index]
+		finalDurations = append(finalDurations, math.Log(float64(len(pitch.voicing)-pitch.finalStart)))
 		fits = append(fits, measureFit(u.stateScores, position.start, position.end, u.reference.syllables[index].listStates()))
 	}
 	summary := u.measureTiming()
-	summary["worstToneError"] = slices.Max(toneErrors)
+	summary["finalDuration"] = computeMean(finalDurations)
 	summary["toneDoubt"] = averageFeature(syllables, "doubt", getTone)
 	summary["initialDoubt"] = averageFeature(syllables, "doubt", getInitial)
 	summary["initialMargin"] = averageFeature(syllables, "margin", getInitial)

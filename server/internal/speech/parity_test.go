@@ -42,9 +42,14 @@ func TestAcousticInferenceMatchesTheTrainer(t *testing.T) {
 
 func TestToneInferenceMatchesTheTrainer(t *testing.T) {
 	tensors := loadParityTensors(t)
-	require.Equal(t, toneInputCount, tensors["tone_inputs"].Shape[1])
+	inputs := ToneInputs{Syllables: convertToMatrix(tensors["tone_syllables"]), Frames: convertToMatrix(tensors["tone_frames"])}
+	for final := range slices.Chunk(tensors["tone_finals"].Values, 2) {
+		inputs.Finals = append(inputs.Finals, [2]int{int(final[0]), int(final[1])})
+	}
+	require.Equal(t, syllableInputCount, inputs.Syllables.ColumnCount)
+	require.Equal(t, frameInputCount, inputs.Frames.ColumnCount)
 
-	outputs := getEmbeddedModel().inferTones(convertToMatrix(tensors["tone_inputs"]))
+	outputs := getEmbeddedModel().tone.infer(inputs)
 
 	assert.InDeltaSlice(t, tensors["tone_logits"].Values, outputs.Values, 1e-3)
 }

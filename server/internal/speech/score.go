@@ -144,8 +144,8 @@ func addContours(results []SyllableResult, utterance *Utterance, profile PitchPr
 	}
 }
 
-// rateSentence predicts the experts' ratings. Besides the utterance's own features it uses each
-// part's shortfall: the root of the mean distance of its scores from 100, as a fraction.
+// rateSentence predicts the experts' ratings. Besides the utterance's own features it uses
+// shortfalls: the root of the mean distance of scores from 100, as a fraction.
 func (m *Model) rateSentence(evidence Evidence) (overall, fluency float64) {
 	var tones, initials, finals []float64
 	models := m.calibration.Sentence
@@ -157,14 +157,15 @@ func (m *Model) rateSentence(evidence Evidence) (overall, fluency float64) {
 		}
 	}
 	features := maps.Clone(evidence.Utterance)
+	features["shortfall"] = math.Sqrt(computeMean(tones) + (computeMean(initials)+computeMean(finals))/2)
 	features["toneShortfall"] = math.Sqrt(computeMean(tones))
-	features["initialShortfall"] = math.Sqrt(computeMean(initials))
-	features["finalShortfall"] = math.Sqrt(computeMean(finals))
+	// Experts also count wrong tones, so the same share weighs more in a longer sentence.
+	features["totalToneShortfall"] = math.Sqrt(computeMean(tones) * math.Exp(features["length"]))
 	return m.calibration.Overall.predict(features), m.calibration.Fluency.predict(features)
 }
 
 // rateWord rates a reference too short for the sentence regressions. One wrong part makes a word
-// another word, so the lowest score counts as much as all the rest.
+// another word, so the lowest score counts for half, or for one syllable's share of a longer text.
 func rateWord(syllables []SyllableResult) (overall, fluency float64) {
 	var scores []float64
 	fluency = 100
@@ -178,7 +179,8 @@ func rateWord(syllables []SyllableResult) (overall, fluency float64) {
 		}
 		fluency -= pausePenalty * convertFlag(result.PauseIssue)
 	}
-	return (computeMean(scores) + slices.Min(scores)) / 2, fluency
+	lowestWeight := 1 / float64(max(len(syllables), 2))
+	return (1-lowestWeight)*computeMean(scores) + lowestWeight*slices.Min(scores), fluency
 }
 
 // expandToCharacters names each result and adds one for the 儿 of erhua.

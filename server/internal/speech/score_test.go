@@ -35,6 +35,17 @@ func TestScoreNamesAWrongTone(t *testing.T) {
 	assert.Equal(t, [2]int{1, 4}, [2]int{syllable.Tone, syllable.HeardTone})
 }
 
+func TestScoreFailsAWordWithOneWrongTone(t *testing.T) {
+	assert.Less(t, scoreSpoken(t, "喝茶", "he1 cha4").Overall, ProblemThreshold)
+}
+
+func TestScorePassesAShortSentenceWithOneWrongTone(t *testing.T) {
+	result := scoreSpoken(t, "我想喝茶", "wo2 xiang3 he1 cha4")
+
+	require.True(t, result.Syllables[3].HasProblem())
+	assert.GreaterOrEqual(t, result.Overall, ProblemThreshold)
+}
+
 func TestScoreNamesAWrongInitial(t *testing.T) {
 	syllable := scoreSpoken(t, "怕", "ma4").Syllables[0]
 

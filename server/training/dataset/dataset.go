@@ -22,9 +22,9 @@ const (
 	// Learner speakers have expert labels and are cross-validated by Clip.Fold.
 	Learner Split = "learner"
 
-	// FoldCount is the number of cross-validation folds over the learners.
+	// FoldCount is the number of cross-validation folds over speakers.
 	FoldCount = 4
-	// NoFold is the fold of every speaker who is not a learner.
+	// NoFold is the fold of a speaker who is not cross-validated.
 	NoFold = -1
 
 	// EvaluationSNR is the signal-to-noise ratio, in decibels, of the noisy condition.
@@ -41,7 +41,8 @@ type Clip struct {
 	speechcorpus.Row
 	Set   string
 	Split Split
-	// Fold is the learner's cross-validation fold, or NoFold.
+	// Fold is the speaker's cross-validation fold, or NoFold. Learners have one, and so do the few
+	// speakers who set the thresholds for words, because no others remain to test those on.
 	Fold int
 }
 
@@ -67,7 +68,7 @@ func Load(corpusDirectory string) ([]Clip, error) {
 		}
 		for _, row := range rows {
 			clip := Clip{Row: row, Set: set, Split: chooseSplit(set, row.Speaker, clipCounts[row.Speaker]), Fold: NoFold}
-			if clip.Split == Learner {
+			if clip.Split == Learner || set == "commons-words" {
 				clip.Fold = speakerIndexes[row.Speaker] % FoldCount
 			}
 			clips = append(clips, clip)

@@ -1,5 +1,5 @@
-// Command evaluate prints the accuracy table of docs/speech-engine.md. It scores each learner
-// with the model of the fold that left them out, and held-out natives with the final model.
+// Command evaluate prints the accuracy table of docs/speech-engine.md. It scores each speaker
+// who has a fold with the model that left them out, and other held-out natives with the final model.
 package main
 
 import (

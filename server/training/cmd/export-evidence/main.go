@@ -1,5 +1,5 @@
-// Command export-evidence writes evidence.jsonl, the input of calibrate.py. Each learner is
-// measured by the model of the fold that left them out, and calibration natives by the final one.
+// Command export-evidence writes evidence.jsonl, the input of calibrate.py. Each speaker who has
+// a fold is measured by the model that left them out, and other calibration natives by the final one.
 package main
 
 import (

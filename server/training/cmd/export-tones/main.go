@@ -1,5 +1,5 @@
-// Command export-tones writes the tone network's training data: tones-VARIANT.bin, with one row
-// of float32 inputs per spoken syllable, and tones-VARIANT.json, which labels the rows by clip.
+// Command export-tones writes the tone networks' training data: tones-VARIANT.bin, with each
+// clip's syllable rows and then its frame rows as float32, and tones-VARIANT.json, which labels them.
 // Variant 0 is the original audio; any other variant seeds an augmentation.
 package main
 
@@ -22,8 +22,10 @@ const firstRecordingShare = 0.3
 
 type clipRecord struct {
 	// ClipIndex is an index into clips.json.
-	ClipIndex int                    `json:"clipIndex"`
-	Syllables []speech.SyllableLabel `json:"syllables"`
+	ClipIndex  int                    `json:"clipIndex"`
+	Syllables  []speech.SyllableLabel `json:"syllables"`
+	FrameCount int                    `json:"frameCount"`
+	Finals     [][2]int               `json:"finals"`
 }
 
 func main() {
@@ -61,8 +63,9 @@ func exportTones(corpusDirectory, modelDirectory, outputDirectory string, varian
 		if variant != 0 && random.Float64() < firstRecordingShare {
 			profile = speech.PitchProfile{}
 		}
-		inputs = append(inputs, utterance.BuildToneInputs(profile).Values...)
-		records = append(records, clipRecord{ClipIndex: index, Syllables: utterance.ListLabels()})
+		clipInputs := utterance.BuildToneInputs(profile)
+		inputs = append(append(inputs, clipInputs.Syllables.Values...), clipInputs.Frames.Values...)
+		records = append(records, clipRecord{index, utterance.ListLabels(), clipInputs.Frames.RowCount, clipInputs.Finals})
 	}
 	labels, err := json.Marshal(records)
 	if err != nil {
