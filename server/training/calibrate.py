@@ -135,10 +135,10 @@ def calibrate_words(trials: list[dict]) -> dict[str, Model]:
 
 def describe_sentence(trial: dict, score_models: dict[str, Model]) -> dict[str, float]:
     """Returns the features of speech.rateSentence."""
-    features, errors = dict(trial["evidence"]["utterance"]), {}
-    for part, model in score_models.items():
-        logits = model.predict(list_features([trial], part))
-        errors[part] = np.mean(1 / (1 + np.exp(logits))) if len(logits) else 0
+    logits = {part: -score_models[part].predict(list_features([trial], part)) for part in ("initial", "final")}
+    logits["tone"] = np.array([tone["errorLogit"] for tone in list_features([trial], "tone")])
+    errors = {part: np.mean(1 / (1 + np.exp(-values))) if len(values) else 0 for part, values in logits.items()}
+    features = dict(trial["evidence"]["utterance"])
     features["shortfall"] = np.sqrt(errors["tone"] + (errors["initial"] + errors["final"]) / 2)
     features["toneShortfall"] = np.sqrt(errors["tone"])
     features["totalToneShortfall"] = np.sqrt(errors["tone"] * np.exp(features["length"]))

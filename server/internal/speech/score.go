@@ -145,12 +145,13 @@ func addContours(results []SyllableResult, utterance *Utterance, profile PitchPr
 }
 
 // rateSentence predicts the experts' ratings. Besides the utterance's own features it uses
-// shortfalls: the root of the mean distance of scores from 100, as a fraction.
+// shortfalls: the root of the syllables' mean error, from 0 to 1.
 func (m *Model) rateSentence(evidence Evidence) (overall, fluency float64) {
 	var tones, initials, finals []float64
 	models := m.calibration.Sentence
 	for _, parts := range evidence.Syllables {
-		tones = append(tones, applySigmoid(-models.Tone.predict(parts.Tone)))
+		// The tone networks were trained to match the ratings, so their own estimate serves best.
+		tones = append(tones, applySigmoid(parts.Tone["errorLogit"]))
 		finals = append(finals, applySigmoid(-models.Final.predict(parts.Final)))
 		if parts.Initial != nil {
 			initials = append(initials, applySigmoid(-models.Initial.predict(parts.Initial)))
