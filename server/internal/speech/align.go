@@ -16,6 +16,10 @@ const (
 	fillerFrameCost = 2.5
 	firstSkipCost   = 30
 	furtherSkipCost = 15
+	// Stopping early costs less per unread syllable than a skip. Otherwise a jump ahead would be
+	// nearly free in an unfinished reading, and its last sounds would match some later word.
+	stopCost           = 55
+	unreadSyllableCost = 5
 	// A state costs more to enter than to stay in, so that a syllable that is absent is skipped
 	// and one that is slow and wrong is not.
 	maxStateFrameCost = 8
@@ -113,16 +117,22 @@ func align(stateScores nn.Matrix, syllables []syllable) alignment {
 		beams[frame] = beam{firstNode: current.firstNode, backpointers: current.backpointers}
 		previous, spareScores = current, previous.scores
 	}
-	entry, skip := noHypothesis, noHypothesis
-	for group := range len(syllables) + 1 {
-		entry, skip = graph.enterSyllable(&previous, group, skip)
-	}
 	path := make([]int, len(beams))
-	for frame, node := len(beams)-1, entry.node; frame >= 0; frame-- {
+	for frame, node := len(beams)-1, graph.findEnd(&previous).node; frame >= 0; frame-- {
 		path[frame] = node
 		node = int(beams[frame].backpointers[node-beams[frame].firstNode])
 	}
 	return graph.convertPath(path, syllables, stateScores)
+}
+
+// findEnd returns the best hypothesis of the last frame, which may leave syllables unread.
+func (g alignmentGraph) findEnd(last *beam) hypothesis {
+	entry, skip, stop := noHypothesis, noHypothesis, noHypothesis
+	for group := range len(g.groupStarts) - 1 {
+		entry, skip = g.enterSyllable(last, group, skip)
+		stop = chooseBetter(stop.subtract(unreadSyllableCost), entry.subtract(stopCost))
+	}
+	return chooseBetter(entry, stop)
 }
 
 // enterSyllable returns the best way into the group's syllable and the best way past it, given

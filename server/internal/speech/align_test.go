@@ -67,6 +67,22 @@ func TestAlignSkipsSyllablesThatWereNotSaid(t *testing.T) {
 	}
 }
 
+func TestAlignDoesNotMoveTheLastSyllableOfAnUnfinishedReadingToALaterMatch(t *testing.T) {
+	reference := buildTestReference(t, "他想喝茶。星期六早上我和朋友一起去公园跑步，中午我们在饭馆吃了饺子")
+
+	utterance := simulateUtterance(t, reference, "_ ta xiang he chi _")
+
+	assert.Equal(t, []int{0, 1, 2, 3}, utterance.spokenIndexes)
+}
+
+func TestAlignResumesAfterAnOmittedSentence(t *testing.T) {
+	reference := buildTestReference(t, "他想喝茶。星期六早上我和朋友一起去公园跑步，中午我们在饭馆吃了饺子")
+
+	utterance := simulateUtterance(t, reference, "_ ta xiang he cha _ zhong wu wo men zai fan guan chi le jiao zi _")
+
+	assert.Len(t, utterance.spokenIndexes, 15)
+}
+
 func TestAlignAbsorbsARepetitionAsFiller(t *testing.T) {
 	utterance := simulateUtterance(t, buildTestReference(t, "他想喝茶"), "_ ta xiang _ ta xiang he cha _")
 
