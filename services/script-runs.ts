@@ -26,7 +26,7 @@ export function splitDisplayRuns(text: string, language: Language): ScriptRun[] 
   const runs = splitScriptRuns(text);
   if (language !== 'ja' || text.length === 1) return runs;
   const interfaceRuns = (japaneseRuns ??= collectJapaneseRuns());
-  const hasDate = /\d[年月]/.test(text);
+  const hasDate = /\d[年月]|曜日/.test(text);
   const isJapanese = (run: string) => interfaceRuns.has(run) || (hasDate && DATE_RUN.test(run));
   return runs.map((run) => (isJapanese(run.text) ? { ...run, isChinese: false } : run));
 }
